@@ -1,0 +1,204 @@
+CREATE TABLE `event_rules` (
+	`scope` text NOT NULL,
+	`key` text NOT NULL,
+	`title` text NOT NULL,
+	`student_id` text,
+	`created_at_ms` integer NOT NULL,
+	PRIMARY KEY(`scope`, `key`),
+	FOREIGN KEY (`student_id`) REFERENCES `students`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE TABLE `unmatched_events` (
+	`id` text PRIMARY KEY NOT NULL,
+	`calendar_id` text NOT NULL,
+	`calendar_event_id` text NOT NULL,
+	`original_start_time_ms` integer NOT NULL,
+	`title` text NOT NULL,
+	`start_time_ms` integer NOT NULL,
+	`end_time_ms` integer NOT NULL,
+	`local_date` text NOT NULL
+);
+--> statement-breakpoint
+CREATE INDEX `unmatched_events_by_date` ON `unmatched_events` (`local_date`);--> statement-breakpoint
+CREATE TABLE `lessons` (
+	`id` text PRIMARY KEY NOT NULL,
+	`student_id` text NOT NULL,
+	`start_time_ms` integer NOT NULL,
+	`end_time_ms` integer NOT NULL,
+	`local_date` text NOT NULL,
+	`status` text DEFAULT 'scheduled' NOT NULL,
+	`confirmed_at_ms` integer,
+	`is_note_resolved` integer DEFAULT false NOT NULL,
+	`source` text NOT NULL,
+	`series_id` text,
+	`calendar_id` text,
+	`calendar_event_id` text,
+	`original_start_time_ms` integer,
+	`event_title` text,
+	`is_charged` integer DEFAULT false NOT NULL,
+	`paid_at_ms` integer,
+	`package_id` text,
+	`package_share_minor_units` integer,
+	`is_trial` integer DEFAULT false NOT NULL,
+	`override_price_minor_units` integer,
+	`override_currency_code` text,
+	`override_commission_basis_points` integer,
+	FOREIGN KEY (`student_id`) REFERENCES `students`(`id`) ON UPDATE no action ON DELETE cascade,
+	FOREIGN KEY (`package_id`) REFERENCES `packages`(`id`) ON UPDATE no action ON DELETE no action
+);
+--> statement-breakpoint
+CREATE INDEX `lessons_by_date` ON `lessons` (`local_date`,`start_time_ms`);--> statement-breakpoint
+CREATE INDEX `lessons_by_start_time` ON `lessons` (`start_time_ms`);--> statement-breakpoint
+CREATE INDEX `lessons_by_student` ON `lessons` (`student_id`,`start_time_ms`);--> statement-breakpoint
+CREATE INDEX `lessons_by_student_status` ON `lessons` (`student_id`,`status`,`start_time_ms`);--> statement-breakpoint
+CREATE INDEX `lessons_by_package` ON `lessons` (`package_id`);--> statement-breakpoint
+CREATE INDEX `lessons_by_event` ON `lessons` (`calendar_event_id`);--> statement-breakpoint
+CREATE INDEX `lessons_needing_note` ON `lessons` (`end_time_ms`) WHERE is_note_resolved = 0 and status in ('scheduled', 'held');--> statement-breakpoint
+CREATE TABLE `lesson_timers` (
+	`lesson_id` text PRIMARY KEY NOT NULL,
+	`duration_ms` integer NOT NULL,
+	`end_time_ms` integer NOT NULL,
+	`paused_at_ms` integer,
+	FOREIGN KEY (`lesson_id`) REFERENCES `lessons`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE TABLE `packages` (
+	`id` text PRIMARY KEY NOT NULL,
+	`student_id` text NOT NULL,
+	`lesson_count` integer NOT NULL,
+	`initial_used_count` integer DEFAULT 0 NOT NULL,
+	`price_minor_units` integer NOT NULL,
+	`currency_code` text NOT NULL,
+	`purchase_date` text NOT NULL,
+	`paid_at_ms` integer,
+	`renewal_threshold` integer DEFAULT 1 NOT NULL,
+	`created_at_ms` integer NOT NULL,
+	FOREIGN KEY (`student_id`) REFERENCES `students`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE INDEX `packages_by_student` ON `packages` (`student_id`,`purchase_date`);--> statement-breakpoint
+CREATE TABLE `price_records` (
+	`id` text PRIMARY KEY NOT NULL,
+	`student_id` text NOT NULL,
+	`effective_from_date` text,
+	`platform` text NOT NULL,
+	`price_minor_units` integer,
+	`currency_code` text NOT NULL,
+	`commission_basis_points` integer NOT NULL,
+	FOREIGN KEY (`student_id`) REFERENCES `students`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE INDEX `price_records_by_student` ON `price_records` (`student_id`,`effective_from_date`);--> statement-breakpoint
+CREATE TABLE `error_tags` (
+	`id` text PRIMARY KEY NOT NULL,
+	`custom_label` text,
+	`is_archived` integer DEFAULT false NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `homework` (
+	`lesson_id` text PRIMARY KEY NOT NULL,
+	`student_id` text NOT NULL,
+	`done_at_ms` integer,
+	FOREIGN KEY (`lesson_id`) REFERENCES `notes`(`lesson_id`) ON UPDATE no action ON DELETE cascade,
+	FOREIGN KEY (`student_id`) REFERENCES `students`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE INDEX `homework_by_student` ON `homework` (`student_id`,`done_at_ms`);--> statement-breakpoint
+CREATE TABLE `note_drafts` (
+	`lesson_id` text PRIMARY KEY NOT NULL,
+	`content` text NOT NULL,
+	`updated_at_ms` integer NOT NULL,
+	FOREIGN KEY (`lesson_id`) REFERENCES `lessons`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE TABLE `note_error_tags` (
+	`lesson_id` text NOT NULL,
+	`error_tag_id` text NOT NULL,
+	PRIMARY KEY(`lesson_id`, `error_tag_id`),
+	FOREIGN KEY (`lesson_id`) REFERENCES `notes`(`lesson_id`) ON UPDATE no action ON DELETE cascade,
+	FOREIGN KEY (`error_tag_id`) REFERENCES `error_tags`(`id`) ON UPDATE no action ON DELETE no action
+);
+--> statement-breakpoint
+CREATE INDEX `note_error_tags_by_tag` ON `note_error_tags` (`error_tag_id`);--> statement-breakpoint
+CREATE TABLE `notes` (
+	`id` integer PRIMARY KEY NOT NULL,
+	`lesson_id` text NOT NULL,
+	`covered_text` text DEFAULT '' NOT NULL,
+	`errors_text` text DEFAULT '' NOT NULL,
+	`homework_text` text DEFAULT '' NOT NULL,
+	`plan_text` text DEFAULT '' NOT NULL,
+	`other_notes_text` text DEFAULT '' NOT NULL,
+	`updated_at_ms` integer NOT NULL,
+	FOREIGN KEY (`lesson_id`) REFERENCES `lessons`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE UNIQUE INDEX `notes_lessonId_unique` ON `notes` (`lesson_id`);--> statement-breakpoint
+CREATE TABLE `cover_photos` (
+	`id` integer PRIMARY KEY AUTOINCREMENT NOT NULL,
+	`data_uri` text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `settings` (
+	`id` integer PRIMARY KEY NOT NULL,
+	`is_onboarding_complete` integer DEFAULT false NOT NULL,
+	`tutor_name` text DEFAULT '' NOT NULL,
+	`currency_code` text NOT NULL,
+	`tracking_start_date` text NOT NULL,
+	`interface_language` text,
+	`dictation_language` text,
+	`theme_name` text DEFAULT 'forest' NOT NULL,
+	`color_scheme` text DEFAULT 'system' NOT NULL,
+	`is_lesson_reminder_enabled` integer DEFAULT true NOT NULL,
+	`reminder_lead_minutes` integer DEFAULT 15 NOT NULL,
+	`is_note_prompt_enabled` integer DEFAULT true NOT NULL,
+	`is_evening_summary_enabled` integer DEFAULT true NOT NULL,
+	`evening_summary_minute_of_day` integer DEFAULT 1200 NOT NULL,
+	`is_morning_summary_enabled` integer DEFAULT false NOT NULL,
+	`morning_summary_minute_of_day` integer DEFAULT 480 NOT NULL,
+	`at_risk_threshold_days` integer DEFAULT 21 NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `students` (
+	`id` text PRIMARY KEY NOT NULL,
+	`name` text NOT NULL,
+	`match_keys` text DEFAULT '[]' NOT NULL,
+	`language` text NOT NULL,
+	`level` text,
+	`goal` text DEFAULT '' NOT NULL,
+	`meeting_url` text DEFAULT '' NOT NULL,
+	`notes` text DEFAULT '' NOT NULL,
+	`created_at_ms` integer NOT NULL,
+	`archived_at_ms` integer,
+	`snoozed_until_ms` integer,
+	`message_opened_at_ms` integer,
+	`renewal_reminder_time_ms` integer
+);
+
+--> statement-breakpoint
+INSERT INTO error_tags (id) VALUES
+  ('verbTenses'), ('prepositions'), ('wordOrder'), ('articles'), ('pronunciation'),
+  ('falseFriends'), ('vocabulary'), ('conjugation'), ('gender'), ('agreement'),
+  ('plurals'), ('pronouns'), ('spelling'), ('questions'), ('fluency');
+
+--> statement-breakpoint
+CREATE VIRTUAL TABLE note_search USING fts5(
+  covered_text, errors_text, homework_text, plan_text, other_notes_text,
+  content = 'notes', content_rowid = 'id', tokenize = 'unicode61 remove_diacritics 2'
+);
+--> statement-breakpoint
+CREATE TRIGGER note_search_after_insert AFTER INSERT ON notes BEGIN
+  INSERT INTO note_search (rowid, covered_text, errors_text, homework_text, plan_text, other_notes_text)
+  VALUES (new.id, new.covered_text, new.errors_text, new.homework_text, new.plan_text, new.other_notes_text);
+END;
+--> statement-breakpoint
+CREATE TRIGGER note_search_after_delete AFTER DELETE ON notes BEGIN
+  INSERT INTO note_search (note_search, rowid, covered_text, errors_text, homework_text, plan_text, other_notes_text)
+  VALUES ('delete', old.id, old.covered_text, old.errors_text, old.homework_text, old.plan_text, old.other_notes_text);
+END;
+--> statement-breakpoint
+CREATE TRIGGER note_search_after_update AFTER UPDATE ON notes BEGIN
+  INSERT INTO note_search (note_search, rowid, covered_text, errors_text, homework_text, plan_text, other_notes_text)
+  VALUES ('delete', old.id, old.covered_text, old.errors_text, old.homework_text, old.plan_text, old.other_notes_text);
+  INSERT INTO note_search (rowid, covered_text, errors_text, homework_text, plan_text, other_notes_text)
+  VALUES (new.id, new.covered_text, new.errors_text, new.homework_text, new.plan_text, new.other_notes_text);
+END;

@@ -1,0 +1,15 @@
+export interface LocaleSettings {
+  /** ISO 639-1 codes in order of preference. */
+  languageCodes: string[];
+  /** ISO 3166-1 alpha-2. */
+  regionCode: string;
+  /** ISO 4217 codes in order of preference. */
+  currencyCodes: string[];
+  uses24HourClock: boolean;
+  /** IANA name. */
+  timeZone: string;
+}
+
+export interface DeviceLocale {
+  getLocaleSettings(): LocaleSettings;
+}

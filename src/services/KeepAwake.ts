@@ -1,0 +1,3 @@
+export interface KeepAwake {
+  setScreenKeptAwake(isKeptAwake: boolean): Promise<void>;
+}

@@ -1,0 +1,52 @@
+import type { AppLifecycle } from './AppLifecycle';
+import type { BackgroundTasks } from './BackgroundTasks';
+import type { BackupStore } from './BackupStore';
+import type { Calendar } from './Calendar';
+import type { Clock } from './Clock';
+import type { DatabaseFiles } from './DatabaseFiles';
+import type { DateTimePicker } from './DateTimePicker';
+import type { DeviceLocale } from './DeviceLocale';
+import type { DeviceStorage } from './DeviceStorage';
+import type { Dialogs } from './Dialogs';
+import type { FilePicker } from './FilePicker';
+import type { Haptics } from './Haptics';
+import type { KeepAwake } from './KeepAwake';
+import type { LessonCountdown } from './LessonCountdown';
+import type { Links } from './Links';
+import type { Notifications } from './Notifications';
+import type { Permissions } from './Permissions';
+import type { PhotoPicker } from './PhotoPicker';
+import type { Printer } from './Printer';
+import type { PurchaseGateway } from './PurchaseGateway';
+import type { Sharing } from './Sharing';
+import type { SpeechRecognizer } from './SpeechRecognizer';
+import type { ViewCapture } from './ViewCapture';
+import type { WidgetBridge } from './WidgetBridge';
+
+/** Everything that the app needs from the device. The entry point passes the implementations to App. */
+export interface Services {
+  clock: Clock;
+  appLifecycle: AppLifecycle;
+  deviceLocale: DeviceLocale;
+  permissions: Permissions;
+  dialogs: Dialogs;
+  haptics: Haptics;
+  links: Links;
+  sharing: Sharing;
+  filePicker: FilePicker;
+  keepAwake: KeepAwake;
+  databaseFiles: DatabaseFiles;
+  backupStore: BackupStore;
+  calendar: Calendar;
+  speechRecognizer: SpeechRecognizer;
+  notifications: Notifications;
+  backgroundTasks: BackgroundTasks;
+  widgetBridge: WidgetBridge;
+  lessonCountdown: LessonCountdown;
+  printer: Printer;
+  viewCapture: ViewCapture;
+  purchaseGateway: PurchaseGateway;
+  photoPicker: PhotoPicker;
+  deviceStorage: DeviceStorage;
+  DateTimePicker: DateTimePicker;
+}
