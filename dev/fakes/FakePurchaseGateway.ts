@@ -1,0 +1,4 @@
+// SKELETON
+export class FakePurchaseGateway {
+  state = {};
+}

@@ -1,0 +1,8 @@
+import type { ReactElement } from 'react';
+import type { SectionProps } from './PanelSection';
+
+// SKELETON
+export function BackupsSection({ services }: SectionProps): ReactElement | null {
+  void services;
+  return null;
+}

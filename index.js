@@ -1,0 +1,13 @@
+import './src/i18n/installPluralRules';
+import { registerRootComponent } from 'expo';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { App } from './src/App';
+import { nativeServices } from './src/native/nativeServices';
+import { reloadOnTimeZoneChange } from './src/native/reloadOnTimeZoneChange';
+
+reloadOnTimeZoneChange(nativeServices);
+registerRootComponent(() => (
+  <SafeAreaProvider>
+    <App services={nativeServices} />
+  </SafeAreaProvider>
+));

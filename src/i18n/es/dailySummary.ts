@@ -1,0 +1,3 @@
+import type { dailySummary as english } from '../en/dailySummary';
+
+export const dailySummary: typeof english = {};

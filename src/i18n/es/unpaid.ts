@@ -1,0 +1,3 @@
+import type { unpaid as english } from '../en/unpaid';
+
+export const unpaid: typeof english = {};

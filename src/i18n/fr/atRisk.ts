@@ -1,0 +1,3 @@
+import type { atRisk as english } from '../en/atRisk';
+
+export const atRisk: typeof english = {};

@@ -1,0 +1,3 @@
+import type { errorTags as english } from '../en/errorTags';
+
+export const errorTags: typeof english = {};

@@ -1,0 +1,3 @@
+import type { lessonForm as english } from '../en/lessonForm';
+
+export const lessonForm: typeof english = {};

@@ -1,0 +1,3 @@
+import type { studentDetail as english } from '../en/studentDetail';
+
+export const studentDetail: typeof english = {};

@@ -1,0 +1,3 @@
+import type { studentImport as english } from '../en/studentImport';
+
+export const studentImport: typeof english = {};

@@ -1,0 +1,4 @@
+import type { BackgroundTasks } from '../services/BackgroundTasks';
+
+// SKELETON
+export const nativeBackgroundTasks = {} as BackgroundTasks;

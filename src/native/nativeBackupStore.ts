@@ -1,0 +1,4 @@
+import type { BackupStore } from '../services/BackupStore';
+
+// SKELETON
+export const nativeBackupStore = {} as BackupStore;

@@ -1,0 +1,4 @@
+import type { Calendar } from '../services/Calendar';
+
+// SKELETON
+export const nativeCalendar = {} as Calendar;

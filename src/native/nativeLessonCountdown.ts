@@ -1,0 +1,4 @@
+import type { LessonCountdown } from '../services/LessonCountdown';
+
+// SKELETON
+export const nativeLessonCountdown = {} as LessonCountdown;

@@ -1,0 +1,11 @@
+import { Linking } from 'react-native';
+import type { Links } from '../services/Links';
+
+export const nativeLinks: Links = {
+  openUrl: (url) => Linking.openURL(url),
+  getInitialUrl: async () => (await Linking.getInitialURL()) ?? null,
+  subscribeToUrls(listener) {
+    const subscription = Linking.addEventListener('url', ({ url }) => listener(url));
+    return () => subscription.remove();
+  },
+};

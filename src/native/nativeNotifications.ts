@@ -1,0 +1,4 @@
+import type { Notifications } from '../services/Notifications';
+
+// SKELETON
+export const nativeNotifications = {} as Notifications;

@@ -1,0 +1,4 @@
+import type { PhotoPicker } from '../services/PhotoPicker';
+
+// SKELETON
+export const nativePhotoPicker = {} as PhotoPicker;

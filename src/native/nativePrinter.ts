@@ -1,0 +1,4 @@
+import type { Printer } from '../services/Printer';
+
+// SKELETON
+export const nativePrinter = {} as Printer;

@@ -1,0 +1,4 @@
+import type { PurchaseGateway } from '../services/PurchaseGateway';
+
+// SKELETON
+export const nativePurchaseGateway = {} as PurchaseGateway;

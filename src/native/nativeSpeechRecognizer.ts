@@ -1,0 +1,4 @@
+import type { SpeechRecognizer } from '../services/SpeechRecognizer';
+
+// SKELETON
+export const nativeSpeechRecognizer = {} as SpeechRecognizer;

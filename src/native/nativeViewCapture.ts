@@ -1,0 +1,4 @@
+import type { ViewCapture } from '../services/ViewCapture';
+
+// SKELETON
+export const nativeViewCapture = {} as ViewCapture;

@@ -1,0 +1,4 @@
+import type { WidgetBridge } from '../services/WidgetBridge';
+
+// SKELETON
+export const nativeWidgetBridge = {} as WidgetBridge;

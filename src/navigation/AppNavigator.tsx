@@ -1,0 +1,20 @@
+import { createStaticNavigation, DarkTheme, DefaultTheme } from '@react-navigation/native';
+import { useMemo, type ReactElement } from 'react';
+import { useTheme } from '../ui/theme/useTheme';
+import { navigationRef } from './navigationRef';
+import { RootStack } from './RootStack';
+
+const Navigation = createStaticNavigation(RootStack);
+
+export function AppNavigator(): ReactElement {
+  const { colors, isDark } = useTheme();
+  const navigationTheme = useMemo(() => {
+    const baseTheme = isDark ? DarkTheme : DefaultTheme;
+    return {
+      ...baseTheme,
+      colors: { ...baseTheme.colors, background: colors.background, card: colors.background },
+    };
+  }, [colors, isDark]);
+
+  return <Navigation ref={navigationRef} theme={navigationTheme} />;
+}

@@ -1,0 +1,11 @@
+import type { StaticScreenProps } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { Screen } from '../../ui/Screen';
+
+// SKELETON
+export function PackageFormScreen({
+  route,
+}: StaticScreenProps<{ studentId: string; packageId?: string }>): ReactElement {
+  void route;
+  return <Screen header={{ navigationButton: 'close' }}>{null}</Screen>;
+}

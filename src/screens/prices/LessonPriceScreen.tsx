@@ -1,0 +1,9 @@
+import type { StaticScreenProps } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { Screen } from '../../ui/Screen';
+
+// SKELETON
+export function LessonPriceScreen({ route }: StaticScreenProps<{ lessonId: string }>): ReactElement {
+  void route;
+  return <Screen header={{ navigationButton: 'close' }}>{null}</Screen>;
+}

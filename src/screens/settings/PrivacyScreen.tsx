@@ -1,0 +1,7 @@
+import type { ReactElement } from 'react';
+import { Screen } from '../../ui/Screen';
+
+// SKELETON
+export function PrivacyScreen(): ReactElement {
+  return <Screen header={{ navigationButton: 'back' }}>{null}</Screen>;
+}

@@ -1,0 +1,36 @@
+import { useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useStores } from './useStores';
+
+export interface AsyncAction<Arguments extends unknown[]> {
+  /** Never rejects. Ignored while a previous call is running, so a double tap writes once. */
+  run: (...actionArguments: Arguments) => Promise<void>;
+  isRunning: boolean;
+}
+
+/** Wraps an event handler that writes data or calls a device service. A failure shows an error toast. */
+export function useAsyncAction<Arguments extends unknown[]>(
+  action: (...actionArguments: Arguments) => Promise<unknown>,
+  failureMessage?: string,
+): AsyncAction<Arguments> {
+  const { toasts } = useStores();
+  const { t } = useTranslation();
+  const isRunningRef = useRef(false);
+  const [isRunning, setIsRunning] = useState(false);
+
+  async function run(...actionArguments: Arguments): Promise<void> {
+    if (isRunningRef.current) return;
+    isRunningRef.current = true;
+    setIsRunning(true);
+    try {
+      await action(...actionArguments);
+    } catch (error) {
+      toasts.showFailure(error, failureMessage ?? t('common.actionFailed'));
+    } finally {
+      isRunningRef.current = false;
+      setIsRunning(false);
+    }
+  }
+
+  return { run, isRunning };
+}

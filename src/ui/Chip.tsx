@@ -1,0 +1,72 @@
+import type { LucideIcon } from 'lucide-react-native';
+import Check from 'lucide-react-native/icons/check';
+import type { ReactElement } from 'react';
+import { useServices } from '../stores/useStores';
+import { Icon } from './Icon';
+import { Text } from './Text';
+import { radius, spacing } from './theme/tokens';
+import { createStylesHook } from './theme/useTheme';
+import { Touchable } from './Touchable';
+
+interface ChipProps {
+  label: string;
+  onPress: () => unknown;
+  /** A selected checkbox shows a check mark. */
+  role?: 'checkbox' | 'radio' | 'button';
+  isSelected?: boolean;
+  /** "muted" is for use on a card, and "surface" on the screen background. */
+  variant?: 'muted' | 'surface' | 'dashed';
+  icon?: LucideIcon;
+}
+
+export function Chip({
+  label,
+  onPress,
+  role = 'button',
+  isSelected = false,
+  variant = 'muted',
+  icon,
+}: ChipProps): ReactElement {
+  const styles = useStyles();
+  const { haptics } = useServices();
+  const color = isSelected ? 'onAccent' : 'text';
+  const visibleIcon = role === 'checkbox' && isSelected ? Check : icon;
+
+  function handlePress(): void {
+    haptics.playFeedback('selection');
+    onPress();
+  }
+
+  return (
+    <Touchable
+      role={role}
+      aria-checked={role === 'button' ? undefined : isSelected}
+      hitSlop={spacing.xs}
+      onPress={handlePress}
+      style={[styles.chip, styles[variant], isSelected && styles.selected]}
+    >
+      {visibleIcon && <Icon icon={visibleIcon} size={15} color={color} />}
+      <Text variant="secondary" color={color} style={styles.label}>
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+const useStyles = createStylesHook(({ colors }) => ({
+  chip: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+    minHeight: 36,
+    maxWidth: '100%',
+    paddingHorizontal: 13,
+    paddingVertical: spacing.xs,
+    borderRadius: radius.full,
+  },
+  muted: { backgroundColor: colors.surfaceMuted },
+  surface: { backgroundColor: colors.surface },
+  dashed: { borderWidth: 1, borderStyle: 'dashed', borderColor: colors.textSecondary },
+  selected: { backgroundColor: colors.accent },
+  label: { flexShrink: 1, fontWeight: '500' },
+}));

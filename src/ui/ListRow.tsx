@@ -1,0 +1,67 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Icon } from './Icon';
+import { Column, Row } from './Stack';
+import { Text } from './Text';
+import { spacing } from './theme/tokens';
+import { Touchable } from './Touchable';
+
+interface ListRowProps {
+  title: string;
+  subtitle?: string;
+  /** The default wraps the subtitle without a limit. */
+  subtitleLineCount?: number;
+  leading?: ReactNode;
+  /** Non-interactive content inside the pressable area, such as a badge or an amount. */
+  trailing?: ReactNode;
+  /** Controls beside the pressable area. They are siblings, because a screen reader cannot reach a nested control. */
+  actions?: ReactNode;
+  hasChevron?: boolean;
+  onPress?: () => unknown;
+}
+
+export function ListRow(props: ListRowProps): ReactElement {
+  const { title, subtitle, subtitleLineCount, leading, trailing, actions, hasChevron, onPress } = props;
+  const content = (
+    <>
+      {leading}
+      <Column shouldFill>
+        <Text variant="bodyStrong" numberOfLines={2}>
+          {title}
+        </Text>
+        {!!subtitle && (
+          <Text variant="secondary" color="textSecondary" numberOfLines={subtitleLineCount}>
+            {subtitle}
+          </Text>
+        )}
+      </Column>
+      {trailing}
+      {hasChevron && <Icon icon={ChevronRight} size={18} color="textSecondary" />}
+    </>
+  );
+
+  return (
+    <Row>
+      {onPress ? (
+        <Touchable onPress={onPress} style={styles.content}>
+          {content}
+        </Touchable>
+      ) : (
+        <View style={styles.content}>{content}</View>
+      )}
+      {actions}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    minHeight: 56,
+    paddingVertical: spacing.md,
+  },
+});
