@@ -1,0 +1,133 @@
+import { eq, isNotNull, isNull, sql } from 'drizzle-orm';
+import type { TeachingPlatform } from '../domain/platform';
+import { countAvailableStudentSlots, StudentLimitError } from '../domain/studentLimit';
+import type { DatabaseHandle } from './Database';
+import { insertRows } from './insertRows';
+import { priceRecords } from './schema/money';
+import { students, type Student } from './schema/students';
+
+/** The columns that the tutor edits. */
+export type StudentProfile = Pick<
+  Student,
+  'name' | 'matchKeys' | 'language' | 'level' | 'goal' | 'meetingUrl' | 'notes'
+>;
+
+export interface NewStudent extends Partial<StudentProfile> {
+  name: Student['name'];
+  language: Student['language'];
+  isArchived?: boolean;
+  /** Applies from the student's first lesson. */
+  price?: {
+    platform: TeachingPlatform;
+    priceMinorUnits: number | null;
+    currencyCode: string;
+    commissionBasisPoints: number;
+  };
+}
+
+export interface StudentName extends Pick<Student, 'id' | 'name' | 'matchKeys'> {
+  isArchived: boolean;
+}
+
+export function countActiveStudents(handle: DatabaseHandle): Promise<number> {
+  return handle.$count(students, isNull(students.archivedAtMs));
+}
+
+export async function findStudent(
+  handle: DatabaseHandle,
+  { studentId }: { studentId: string },
+): Promise<Student | null> {
+  return (await handle.select().from(students).where(eq(students.id, studentId)).get()) ?? null;
+}
+
+/** Includes archived students. The order is unspecified. */
+export function listStudentNames(handle: DatabaseHandle): Promise<StudentName[]> {
+  return handle
+    .select({
+      id: students.id,
+      name: students.name,
+      matchKeys: students.matchKeys,
+      isArchived: isNotNull(students.archivedAtMs).mapWith(Boolean),
+    })
+    .from(students);
+}
+
+async function assertStudentSlots(
+  handle: DatabaseHandle,
+  { requestedCount, isUnlocked }: { requestedCount: number; isUnlocked: boolean },
+): Promise<void> {
+  const activeStudentCount = await countActiveStudents(handle);
+  const availableSlotCount = countAvailableStudentSlots({ activeStudentCount, isUnlocked });
+  if (requestedCount > availableSlotCount) throw new StudentLimitError(requestedCount, availableSlotCount);
+}
+
+// RETURNING does not guarantee row order, so the ids that price records refer to are generated before the insert.
+async function generateIds(handle: DatabaseHandle, idCount: number): Promise<string[]> {
+  const placeholders = JSON.stringify(Array(idCount).fill(0));
+  const rows = await handle.values<[string]>(
+    sql`select lower(hex(randomblob(16))) from json_each(${placeholders})`,
+  );
+  return rows.map(([id]) => id);
+}
+
+/**
+ * Returns the ids in the order of `students`. Throws StudentLimitError, and creates nothing, when the active
+ * ones exceed the free limit.
+ */
+export async function createStudents(
+  handle: DatabaseHandle,
+  {
+    students: newStudents,
+    isUnlocked,
+    nowMs,
+  }: { students: NewStudent[]; isUnlocked: boolean; nowMs: number },
+): Promise<string[]> {
+  const requestedCount = newStudents.filter((student) => !student.isArchived).length;
+  await assertStudentSlots(handle, { requestedCount, isUnlocked });
+
+  const studentIds = await generateIds(handle, newStudents.length);
+  const studentRows: (typeof students.$inferInsert)[] = [];
+  const priceRows: (typeof priceRecords.$inferInsert)[] = [];
+  newStudents.forEach(({ isArchived, price, ...profile }, index) => {
+    const studentId = studentIds[index] as string;
+    studentRows.push({
+      ...profile,
+      id: studentId,
+      createdAtMs: nowMs,
+      archivedAtMs: isArchived ? nowMs : null,
+    });
+    if (price) priceRows.push({ ...price, studentId });
+  });
+  await insertRows(handle, students, studentRows);
+  await insertRows(handle, priceRecords, priceRows);
+  return studentIds;
+}
+
+export async function updateStudentProfile(
+  handle: DatabaseHandle,
+  { studentId, profile }: { studentId: string; profile: StudentProfile },
+): Promise<void> {
+  await handle.update(students).set(profile).where(eq(students.id, studentId));
+}
+
+/** Throws StudentLimitError when unarchiving exceeds the free limit. Setting the current state changes nothing. */
+export async function setStudentArchived(
+  handle: DatabaseHandle,
+  parameters: { studentId: string; isArchived: boolean; isUnlocked: boolean; nowMs: number },
+): Promise<void> {
+  const { studentId, isArchived, isUnlocked, nowMs } = parameters;
+  const student = await findStudent(handle, { studentId });
+  if (!student || (student.archivedAtMs !== null) === isArchived) return;
+  if (!isArchived) await assertStudentSlots(handle, { requestedCount: 1, isUnlocked });
+  await handle
+    .update(students)
+    .set({ archivedAtMs: isArchived ? nowMs : null })
+    .where(eq(students.id, studentId));
+}
+
+export async function recordMessageOpened(
+  handle: DatabaseHandle,
+  { studentId, nowMs }: { studentId: string; nowMs: number },
+): Promise<void> {
+  await handle.update(students).set({ messageOpenedAtMs: nowMs }).where(eq(students.id, studentId));
+}
