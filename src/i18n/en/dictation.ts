@@ -1,1 +1,26 @@
-export const dictation = {};
+export const dictation = {
+  dictate: 'Dictate',
+  title: 'Dictate the note',
+  privacy: 'Your voice never leaves this phone.',
+  language: 'Dictation language',
+  listening: 'Listening…',
+  paused: 'Not listening',
+  example: '“We did the past tense. Mistakes: prepositions. Homework: page 12. Next time, the future.”',
+  exampleLabel: 'Try saying',
+  keepTalking: 'Keep talking',
+  reviewTitle: 'Check before adding',
+  reviewSubtitle: 'This goes after what you’ve already written.',
+  insert: 'Add to note',
+  inserted: 'Added to the note',
+  dismissed: 'Dictation not added',
+  deniedTitle: 'The microphone is off',
+  deniedMessage: 'Allow the microphone and speech recognition to dictate. You can still type your note.',
+  allowMicrophone: 'Allow the microphone',
+  failures: {
+    noSpeech: 'Didn’t hear anything. Move closer and try again.',
+    languageUnavailable:
+      'This phone can’t recognise that language offline. Download it in your phone’s dictation settings.',
+    permissionDenied: 'The microphone or speech recognition is off in your phone’s settings.',
+    interrupted: 'Dictation was interrupted. Everything heard so far is kept.',
+  },
+};

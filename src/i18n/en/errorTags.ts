@@ -1,1 +1,26 @@
-export const errorTags = {};
+export const errorTags = {
+  title: 'Error tags',
+  introduction: 'Tap these in a note or during a lesson to see which errors keep coming back.',
+  newTag: 'New tag',
+  label: 'Name',
+  labelPlaceholder: 'For example, Phrasal verbs',
+  labelErrors: {
+    empty: 'Give the tag a name.',
+    tooLong: 'Use {{limit}} characters or fewer.',
+    duplicate: 'You already have a tag with this name.',
+  },
+  customSection: 'Your tags',
+  builtInSection: 'Built-in tags',
+  archivedSection: 'Archived',
+  rename: 'Rename',
+  resetLabel: 'Use the original name',
+  archive: 'Archive',
+  archiveHint: 'Hidden from new notes, kept in old ones',
+  restore: 'Restore',
+  deleteHint: 'No note uses this tag',
+  added: 'Tag added',
+  renamed: 'Tag renamed',
+  archived: 'Tag archived',
+  restored: 'Tag restored',
+  deleted: 'Tag deleted',
+};

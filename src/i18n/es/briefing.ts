@@ -1,3 +1,31 @@
 import type { briefing as english } from '../en/briefing';
 
-export const briefing: typeof english = {};
+export const briefing: typeof english = {
+  title: 'Preparación',
+  lessonNumber: 'Clase\u00a0{{number}}',
+  openStudent: 'Abrir la ficha de {{name}}',
+  level: 'Nivel {{level}}',
+  goal: 'Objetivo',
+  join: 'Entrar',
+  joinFailed: 'No se pudo abrir el enlace de la videollamada. Revísalo en su ficha.',
+  planForToday: 'Plan para hoy',
+  plan: 'Plan para esta clase',
+  lastLesson: 'Última clase · {{date}}',
+  nothingCovered: 'No anotaste lo que se vio.',
+  corrections: 'Correcciones',
+  toReview: 'Por revisar',
+  homeworkDone: 'Deberes marcados como hechos',
+  homeworkReopened: 'Deberes marcados como pendientes',
+  olderHomework_one: '{{count}} tarea anterior',
+  olderHomework_other: '{{count}} tareas anteriores',
+  errorsToWatch_one: 'Errores que vigilar · última clase',
+  errorsToWatch_other: 'Errores que vigilar · últimas {{count}} clases',
+  firstLessonTitle: 'Primera clase',
+  noNotesTitle: 'Aún no hay notas',
+  noNotesMessage:
+    'Escribe una nota al terminar y la próxima vez tendrás aquí el plan, los deberes y los errores.',
+  startTimer: 'Temporizador',
+  openTimer: 'Ver temporizador',
+  writeNote: 'Escribir nota',
+  editNote: 'Editar nota',
+};

@@ -1,3 +1,30 @@
 import type { note as english } from '../en/note';
 
-export const note: typeof english = {};
+export const note: typeof english = {
+  draftSaved: 'Borrador guardado',
+  draftFailed: 'No se pudo guardar el borrador. Lo que escribiste sigue aquí.',
+  leaveTitle: '¿Salir sin los últimos cambios?',
+  leaveMessage: 'No se pudo guardar el borrador, así que se perderían.',
+  status: 'Estado de la clase',
+  otherNotesLabel: 'Otras notas · solo para ti',
+  placeholders: {
+    coveredText: '¿Qué se vio en clase?',
+    errorsText: 'Correcciones o ejemplos',
+    homeworkText: '¿Qué deberes hay?',
+    planText: '¿Qué toca después?',
+    otherNotesText: 'Algo que recordar',
+  },
+  fieldTooLong: 'Aquí caben hasta {{limit}} caracteres. Quita {{excess}} para guardar.',
+  noteTooLong: 'No se ha guardado: cada campo admite hasta {{limit}} caracteres.',
+  sameAsPlanned: 'Según lo previsto',
+  plannedPlaceholder: 'Previsto: {{plan}}',
+  earlierHomework: 'Deberes anteriores · marca los hechos',
+  moreTags: 'Más…',
+  newTag: 'Etiqueta',
+  followUp: 'Seguimiento',
+  saved: 'Nota guardada',
+  nextNote: 'Siguiente: {{name}}',
+  unsavedChanges: 'Estos cambios aún no están en la nota guardada.',
+  discardChanges: 'Descartar cambios',
+  changesDiscarded: 'Has vuelto a la nota guardada',
+};

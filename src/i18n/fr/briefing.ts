@@ -1,3 +1,31 @@
 import type { briefing as english } from '../en/briefing';
 
-export const briefing: typeof english = {};
+export const briefing: typeof english = {
+  title: 'Préparation',
+  lessonNumber: 'Cours\u00a0{{number}}',
+  openStudent: 'Ouvrir la fiche de {{name}}',
+  level: 'Niveau {{level}}',
+  goal: 'Objectif',
+  join: 'Rejoindre',
+  joinFailed: 'Impossible d’ouvrir le lien de visio. Vérifiez-le sur la fiche de l’élève.',
+  planForToday: 'Au programme aujourd’hui',
+  plan: 'Au programme de ce cours',
+  lastLesson: 'Dernier cours · {{date}}',
+  nothingCovered: 'Vous n’avez pas noté le contenu du cours.',
+  corrections: 'Corrections',
+  toReview: 'À corriger',
+  homeworkDone: 'Devoirs marqués comme faits',
+  homeworkReopened: 'Devoirs marqués comme non faits',
+  olderHomework_one: '{{count}} devoir plus ancien',
+  olderHomework_other: '{{count}} devoirs plus anciens',
+  errorsToWatch_one: 'Erreurs à surveiller · dernier cours',
+  errorsToWatch_other: 'Erreurs à surveiller · {{count}} derniers cours',
+  firstLessonTitle: 'Votre premier cours ensemble',
+  noNotesTitle: 'Pas encore de notes',
+  noNotesMessage:
+    'Écrivez une note à la fin\u00a0: la prochaine fois, le programme, les devoirs et les erreurs vous attendront ici.',
+  startTimer: 'Minuteur',
+  openTimer: 'Voir le minuteur',
+  writeNote: 'Écrire la note',
+  editNote: 'Modifier la note',
+};

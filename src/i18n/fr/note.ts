@@ -1,3 +1,30 @@
 import type { note as english } from '../en/note';
 
-export const note: typeof english = {};
+export const note: typeof english = {
+  draftSaved: 'Brouillon enregistré',
+  draftFailed: 'Impossible d’enregistrer le brouillon. Votre texte est toujours là.',
+  leaveTitle: 'Quitter sans vos dernières modifications\u00a0?',
+  leaveMessage: 'Le brouillon n’a pas pu être enregistré\u00a0: elles seraient perdues.',
+  status: 'Statut du cours',
+  otherNotesLabel: 'Autres notes · rien que pour vous',
+  placeholders: {
+    coveredText: 'Qu’avez-vous travaillé\u00a0?',
+    errorsText: 'Corrections ou exemples',
+    homeworkText: 'Quels sont les devoirs\u00a0?',
+    planText: 'Et ensuite\u00a0?',
+    otherNotesText: 'À ne pas oublier',
+  },
+  fieldTooLong: 'Ce champ est limité à {{limit}} caractères. Retirez-en {{excess}} pour enregistrer.',
+  noteTooLong: 'Non enregistré\u00a0: chaque champ est limité à {{limit}} caractères.',
+  sameAsPlanned: 'Comme prévu',
+  plannedPlaceholder: 'Prévu\u00a0: {{plan}}',
+  earlierHomework: 'Devoirs précédents · cochez ce qui est fait',
+  moreTags: 'Plus…',
+  newTag: 'Étiquette',
+  followUp: 'Suivi',
+  saved: 'Note enregistrée',
+  nextNote: 'Suivante\u00a0: {{name}}',
+  unsavedChanges: 'Ces modifications ne sont pas encore dans la note enregistrée.',
+  discardChanges: 'Abandonner les modifications',
+  changesDiscarded: 'Retour à la note enregistrée',
+};
