@@ -1,0 +1,189 @@
+import { and, asc, count, eq, gt, inArray, isNull, sql, type SQL } from 'drizzle-orm';
+import type { Money } from '../domain/currency';
+import { calculateLessonAmount, type LessonPricing } from '../domain/lessonAmount';
+import type { LessonStatus } from '../domain/lessonStatus';
+import type { LocalDate } from '../domain/localDate';
+import { sumByCurrency } from '../domain/sumByCurrency';
+import type { DatabaseHandle } from './Database';
+import { matchEffectivePrice } from './effectivePrice';
+import { LESSON_PLATFORM, LESSON_PRICING_COLUMNS } from './lessonPricing';
+import { lessons } from './schema/lessons';
+import { packages, priceRecords } from './schema/money';
+import { students } from './schema/students';
+
+interface UnpaidItemBase {
+  id: string;
+  studentId: string;
+  studentName: string;
+  date: LocalDate;
+}
+
+export interface UnpaidLesson extends UnpaidItemBase {
+  kind: 'lesson';
+  status: LessonStatus;
+  startTimeMs: number;
+  hasOwnPrice: boolean;
+  /** The gross amount, or null when the lesson has no price. */
+  amount: Money | null;
+}
+
+export interface UnpaidPackage extends UnpaidItemBase {
+  kind: 'package';
+  lessonCount: number;
+  amount: Money;
+}
+
+export type UnpaidItem = UnpaidLesson | UnpaidPackage;
+
+/** What one student owes in one currency. */
+export interface UnpaidBalance extends Money {
+  studentId: string;
+  lessonCount: number;
+  packageCount: number;
+}
+
+export interface UnpaidStatement {
+  /** Oldest first. Lessons with no price are omitted. */
+  items: (UnpaidItem & { amount: Money })[];
+  /** One per currency. */
+  totals: Money[];
+}
+
+// Excludes students who have only ever been on a platform, so that their lessons are not read.
+const PRIVATE_STUDENT_IDS = sql`(
+  select student_id from price_records where platform = 'private'
+  union select id from students
+  where id not in (select student_id from price_records where effective_from_date is null)
+)`;
+
+// The unary plus keeps SQLite from choosing the package index, where most rows are null.
+function matchUnpaidLessons(studentId?: string): SQL | undefined {
+  return and(
+    studentId === undefined
+      ? inArray(lessons.studentId, PRIVATE_STUDENT_IDS)
+      : eq(lessons.studentId, studentId),
+    sql`${lessons.isCharged} = 1 and ${lessons.paidAtMs} is null and +${lessons.packageId} is null`,
+    sql`${LESSON_PLATFORM} = 'private'`,
+  );
+}
+
+function getGrossAmount(pricing: LessonPricing): Money | null {
+  const amount = calculateLessonAmount(pricing);
+  return amount && { amountMinorUnits: amount.grossMinorUnits, currencyCode: amount.currencyCode };
+}
+
+/** Oldest first. A lesson whose price is zero is not owed. */
+export async function listUnpaidLessons(
+  handle: DatabaseHandle,
+  { studentId }: { studentId?: string },
+): Promise<UnpaidLesson[]> {
+  const rows = await handle
+    .select({
+      lesson: {
+        id: lessons.id,
+        studentId: lessons.studentId,
+        date: lessons.localDate,
+        status: lessons.status,
+        startTimeMs: lessons.startTimeMs,
+      },
+      studentName: students.name,
+      ...LESSON_PRICING_COLUMNS,
+    })
+    .from(lessons)
+    .innerJoin(students, eq(students.id, lessons.studentId))
+    .leftJoin(priceRecords, matchEffectivePrice(lessons.studentId, lessons.localDate))
+    .where(matchUnpaidLessons(studentId));
+  return rows
+    .map((row): UnpaidLesson => ({
+      ...row.lesson,
+      kind: 'lesson',
+      studentName: row.studentName,
+      hasOwnPrice: row.overridePriceMinorUnits !== null,
+      amount: getGrossAmount(row),
+    }))
+    .filter((lesson) => lesson.amount?.amountMinorUnits !== 0)
+    .sort((first, second) => first.startTimeMs - second.startTimeMs);
+}
+
+async function listUnpaidPackages(handle: DatabaseHandle, studentId?: string): Promise<UnpaidPackage[]> {
+  const rows = await handle
+    .select({
+      id: packages.id,
+      studentId: packages.studentId,
+      studentName: students.name,
+      date: packages.purchaseDate,
+      lessonCount: packages.lessonCount,
+      amount: { amountMinorUnits: packages.priceMinorUnits, currencyCode: packages.currencyCode },
+    })
+    .from(packages)
+    .innerJoin(students, eq(students.id, packages.studentId))
+    .where(
+      and(
+        isNull(packages.paidAtMs),
+        gt(packages.priceMinorUnits, 0),
+        studentId === undefined ? undefined : eq(packages.studentId, studentId),
+      ),
+    )
+    .orderBy(asc(packages.purchaseDate));
+  return rows.map((row) => ({ ...row, kind: 'package' }));
+}
+
+/** Oldest first. Omit `studentId` for all students, archived ones included. */
+export async function listUnpaidItems(
+  handle: DatabaseHandle,
+  { studentId }: { studentId?: string } = {},
+): Promise<UnpaidItem[]> {
+  const items = [
+    ...(await listUnpaidPackages(handle, studentId)),
+    ...(await listUnpaidLessons(handle, { studentId })),
+  ];
+  return items.sort((first, second) => Number(first.date > second.date) - Number(first.date < second.date));
+}
+
+export async function getUnpaidStatement(
+  handle: DatabaseHandle,
+  { studentId }: { studentId: string },
+): Promise<UnpaidStatement> {
+  const items = (await listUnpaidItems(handle, { studentId })).filter(
+    (item): item is UnpaidItem & { amount: Money } => item.amount !== null,
+  );
+  return { items, totals: sumByCurrency(items.map((item) => item.amount)) };
+}
+
+/** One entry per student and currency. Lessons with equal pricing are counted in SQL and priced once. */
+export async function listUnpaidBalances(handle: DatabaseHandle): Promise<UnpaidBalance[]> {
+  const lessonGroups = await handle
+    .select({ studentId: lessons.studentId, lessonCount: count(), ...LESSON_PRICING_COLUMNS })
+    .from(lessons)
+    .leftJoin(priceRecords, matchEffectivePrice(lessons.studentId, lessons.localDate))
+    .where(matchUnpaidLessons())
+    .groupBy(
+      lessons.studentId,
+      priceRecords.id,
+      lessons.overridePriceMinorUnits,
+      lessons.overrideCurrencyCode,
+    );
+
+  const balances = new Map<string, UnpaidBalance>();
+  function addToBalance(studentId: string, amount: Money, lessonCount: number, packageCount: number): void {
+    const key = `${studentId} ${amount.currencyCode}`;
+    const balance = balances.get(key) ?? {
+      ...amount,
+      studentId,
+      amountMinorUnits: 0,
+      lessonCount: 0,
+      packageCount: 0,
+    };
+    balance.amountMinorUnits += amount.amountMinorUnits * (lessonCount + packageCount);
+    balance.lessonCount += lessonCount;
+    balance.packageCount += packageCount;
+    balances.set(key, balance);
+  }
+
+  for (const group of lessonGroups) {
+    const amount = getGrossAmount(group);
+    if (amount && amount.amountMinorUnits > 0) addToBalance(group.studentId, amount, group.lessonCount, 0);
+  }
+  for (const { studentId, amount } of await listUnpaidPackages(handle)) addToBalance(studentId, amount, 0, 1);
+  return [...balances.values()];
+}
