@@ -1,1 +1,20 @@
-export const widgets = {};
+export const widgets = {
+  now: 'Now',
+  next: 'Next',
+  nextAt: 'Next lesson {{time}}',
+  lessonUntil: 'Lesson until {{time}}',
+  todayCount_one: '{{count}} lesson today',
+  todayCount_other: '{{count}} lessons today',
+  noLessonsToday: 'No lessons today',
+  noUpcomingLessons: 'No lessons coming up',
+  openToUpdate: 'Open the app to see your lessons',
+  openApp: 'Open the app',
+  earnings: 'So far in {{month}} you’ve earned {{amounts}} after commission.',
+  amountList: '{{others}} and {{last}}',
+  noEarnings: 'You haven’t earned anything yet in {{month}}.',
+  earningsExpired: 'Open Lesson Notes to update this month’s earnings.',
+  countdownChannel: 'Lesson countdown',
+  countdownEnds: 'Ends at {{time}}',
+  countdownPaused: 'Paused',
+  countdownFinished: 'Time’s up',
+};
