@@ -173,7 +173,8 @@ CREATE TABLE `students` (
 	`message_opened_at_ms` integer,
 	`renewal_reminder_time_ms` integer
 );
-
+--> statement-breakpoint
+CREATE INDEX `students_by_archived_time` ON `students` (`archived_at_ms`);
 --> statement-breakpoint
 INSERT INTO error_tags (id) VALUES
   ('verbTenses'), ('prepositions'), ('wordOrder'), ('articles'), ('pronunciation'),
@@ -181,24 +182,55 @@ INSERT INTO error_tags (id) VALUES
   ('plurals'), ('pronouns'), ('spelling'), ('questions'), ('fluency');
 
 --> statement-breakpoint
+-- The tokenizer removes diacritics. This view also folds the letters that have no Unicode decomposition, as
+-- normalizeText does for the query.
+CREATE VIEW search_documents AS
+SELECT note_id, student_id,
+  replace(replace(replace(replace(replace(replace(replace(replace(replace(replace(replace(replace(replace(body,
+    'ł', 'l'), 'Ł', 'l'), 'ø', 'o'), 'Ø', 'o'), 'ß', 'ss'), 'ẞ', 'ss'), 'đ', 'd'), 'Đ', 'd'), 'ı', 'i'),
+    'œ', 'oe'), 'Œ', 'oe'), 'æ', 'ae'), 'Æ', 'ae') AS body
+FROM (
+  SELECT id AS note_id, NULL AS student_id,
+    concat_ws(' ', covered_text, errors_text, homework_text, plan_text, other_notes_text) AS body
+  FROM notes
+  UNION ALL
+  SELECT NULL, id, concat_ws(' ', name, match_keys, goal, notes) FROM students
+);
+--> statement-breakpoint
+-- Only cased letters and numbers form tokens. Other scripts are matched as substrings, without the index.
 CREATE VIRTUAL TABLE note_search USING fts5(
-  covered_text, errors_text, homework_text, plan_text, other_notes_text,
-  content = 'notes', content_rowid = 'id', tokenize = 'unicode61 remove_diacritics 2'
+  body, content = '', contentless_delete = 1, prefix = '1 2 3',
+  tokenize = "unicode61 remove_diacritics 2 categories 'Lu Ll Lt N*'"
 );
 --> statement-breakpoint
 CREATE TRIGGER note_search_after_insert AFTER INSERT ON notes BEGIN
-  INSERT INTO note_search (rowid, covered_text, errors_text, homework_text, plan_text, other_notes_text)
-  VALUES (new.id, new.covered_text, new.errors_text, new.homework_text, new.plan_text, new.other_notes_text);
+  INSERT INTO note_search (rowid, body) SELECT note_id, body FROM search_documents WHERE note_id = new.id;
 END;
 --> statement-breakpoint
 CREATE TRIGGER note_search_after_delete AFTER DELETE ON notes BEGIN
-  INSERT INTO note_search (note_search, rowid, covered_text, errors_text, homework_text, plan_text, other_notes_text)
-  VALUES ('delete', old.id, old.covered_text, old.errors_text, old.homework_text, old.plan_text, old.other_notes_text);
+  DELETE FROM note_search WHERE rowid = old.id;
 END;
 --> statement-breakpoint
 CREATE TRIGGER note_search_after_update AFTER UPDATE ON notes BEGIN
-  INSERT INTO note_search (note_search, rowid, covered_text, errors_text, homework_text, plan_text, other_notes_text)
-  VALUES ('delete', old.id, old.covered_text, old.errors_text, old.homework_text, old.plan_text, old.other_notes_text);
-  INSERT INTO note_search (rowid, covered_text, errors_text, homework_text, plan_text, other_notes_text)
-  VALUES (new.id, new.covered_text, new.errors_text, new.homework_text, new.plan_text, new.other_notes_text);
+  DELETE FROM note_search WHERE rowid = old.id;
+  INSERT INTO note_search (rowid, body) SELECT note_id, body FROM search_documents WHERE note_id = new.id;
+END;
+--> statement-breakpoint
+-- The id is a column, because VACUUM can renumber the implicit rowid of students.
+CREATE VIRTUAL TABLE student_search USING fts5(
+  student_id UNINDEXED, body,
+  tokenize = "unicode61 remove_diacritics 2 categories 'Lu Ll Lt N*'"
+);
+--> statement-breakpoint
+CREATE TRIGGER student_search_after_insert AFTER INSERT ON students BEGIN
+  INSERT INTO student_search SELECT student_id, body FROM search_documents WHERE student_id = new.id;
+END;
+--> statement-breakpoint
+CREATE TRIGGER student_search_after_delete AFTER DELETE ON students BEGIN
+  DELETE FROM student_search WHERE student_id = old.id;
+END;
+--> statement-breakpoint
+CREATE TRIGGER student_search_after_update AFTER UPDATE OF name, match_keys, goal, notes ON students BEGIN
+  DELETE FROM student_search WHERE student_id = old.id;
+  INSERT INTO student_search SELECT student_id, body FROM search_documents WHERE student_id = new.id;
 END;
