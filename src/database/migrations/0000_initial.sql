@@ -1,22 +1,42 @@
+CREATE TABLE `calendar_choices` (
+	`calendar_id` text NOT NULL,
+	`title` text NOT NULL,
+	`source_name` text NOT NULL,
+	`is_selected` integer DEFAULT true NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `calendar_sync_states` (
+	`id` integer PRIMARY KEY NOT NULL,
+	`last_read_date` text,
+	`tracking_start_date` text,
+	`calendar_ids` text NOT NULL,
+	`matching_signature` text NOT NULL,
+	`revision` integer NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE `event_rules` (
+	`id` text PRIMARY KEY NOT NULL,
 	`scope` text NOT NULL,
 	`key` text NOT NULL,
 	`title` text NOT NULL,
+	`start_time_ms` integer NOT NULL,
 	`student_id` text,
 	`created_at_ms` integer NOT NULL,
-	PRIMARY KEY(`scope`, `key`),
 	FOREIGN KEY (`student_id`) REFERENCES `students`(`id`) ON UPDATE no action ON DELETE cascade
 );
 --> statement-breakpoint
+CREATE INDEX `event_rules_by_key` ON `event_rules` (`scope`,`key`);--> statement-breakpoint
 CREATE TABLE `unmatched_events` (
 	`id` text PRIMARY KEY NOT NULL,
 	`calendar_id` text NOT NULL,
 	`calendar_event_id` text NOT NULL,
-	`original_start_time_ms` integer NOT NULL,
+	`event_series_id` text,
+	`original_start_time_ms` integer,
 	`title` text NOT NULL,
 	`start_time_ms` integer NOT NULL,
 	`end_time_ms` integer NOT NULL,
-	`local_date` text NOT NULL
+	`local_date` text NOT NULL,
+	`is_ignored` integer DEFAULT false NOT NULL
 );
 --> statement-breakpoint
 CREATE INDEX `unmatched_events_by_date` ON `unmatched_events` (`local_date`);--> statement-breakpoint
@@ -33,8 +53,12 @@ CREATE TABLE `lessons` (
 	`series_id` text,
 	`calendar_id` text,
 	`calendar_event_id` text,
+	`event_series_id` text,
 	`original_start_time_ms` integer,
 	`event_title` text,
+	`event_start_time_ms` integer,
+	`event_status` text DEFAULT 'active' NOT NULL,
+	`is_linked_by_rule` integer DEFAULT false NOT NULL,
 	`is_charged` integer DEFAULT false NOT NULL,
 	`paid_at_ms` integer,
 	`package_id` text,
@@ -54,6 +78,8 @@ CREATE INDEX `lessons_by_student_status` ON `lessons` (`student_id`,`status`,`st
 CREATE INDEX `lessons_by_package` ON `lessons` (`package_id`);--> statement-breakpoint
 CREATE INDEX `lessons_by_event` ON `lessons` (`calendar_event_id`);--> statement-breakpoint
 CREATE INDEX `lessons_needing_note` ON `lessons` (`end_time_ms`) WHERE is_note_resolved = 0 and status in ('scheduled', 'held');--> statement-breakpoint
+CREATE INDEX `lessons_scheduled` ON `lessons` (`start_time_ms`) WHERE status = 'scheduled';--> statement-breakpoint
+CREATE INDEX `lessons_unpaid` ON `lessons` (`student_id`,`local_date`) WHERE is_charged = 1 and paid_at_ms is null and package_id is null;--> statement-breakpoint
 CREATE TABLE `lesson_timers` (
 	`lesson_id` text PRIMARY KEY NOT NULL,
 	`duration_ms` integer NOT NULL,

@@ -1,5 +1,6 @@
-import { index, integer, primaryKey, sqliteTable, text } from 'drizzle-orm/sqlite-core';
-import { createIdColumn } from './columns';
+import { index, integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+import { RULE_SCOPES } from '../../domain/eventRules';
+import { createBooleanColumn, createIdColumn } from './columns';
 import { students } from './students';
 
 /** Calendar occurrences that are linked to no student. */
@@ -9,11 +10,14 @@ export const unmatchedEvents = sqliteTable(
     id: createIdColumn(),
     calendarId: text().notNull(),
     calendarEventId: text().notNull(),
-    originalStartTimeMs: integer().notNull(),
+    eventSeriesId: text(),
+    originalStartTimeMs: integer(),
     title: text().notNull(),
     startTimeMs: integer().notNull(),
     endTimeMs: integer().notNull(),
     localDate: text().notNull(),
+    /** An ignored event is stored so that undoing the choice restores it after the phone has dropped it. */
+    isIgnored: createBooleanColumn(false),
   },
   (table) => [index('unmatched_events_by_date').on(table.localDate)],
 );
@@ -22,14 +26,37 @@ export const unmatchedEvents = sqliteTable(
 export const eventRules = sqliteTable(
   'event_rules',
   {
-    scope: text({ enum: ['occurrence', 'series', 'title'] }).notNull(),
+    id: createIdColumn(),
+    scope: text({ enum: RULE_SCOPES }).notNull(),
     key: text().notNull(),
     title: text().notNull(),
+    startTimeMs: integer().notNull(),
     /** null ignores the event. */
     studentId: text().references(() => students.id, { onDelete: 'cascade' }),
     createdAtMs: integer().notNull(),
   },
-  (table) => [primaryKey({ columns: [table.scope, table.key] })],
+  (table) => [index('event_rules_by_key').on(table.scope, table.key)],
 );
+
+/** Empty until the tutor chooses which calendars to read. */
+export const calendarChoices = sqliteTable('calendar_choices', {
+  calendarId: text().notNull(),
+  title: text().notNull(),
+  sourceName: text().notNull(),
+  isSelected: createBooleanColumn(true),
+});
+
+/** A singleton row with id 1, which the first sync creates. */
+export const calendarSyncStates = sqliteTable('calendar_sync_states', {
+  id: integer().primaryKey(),
+  /** The date, tracking start date and calendars of the last successful read. */
+  lastReadDate: text(),
+  trackingStartDate: text(),
+  calendarIds: text({ mode: 'json' }).$type<string[]>().notNull(),
+  /** The students, rules and tutor name that the stored events were last matched against. */
+  matchingSignature: text().notNull(),
+  /** Increments with each sync that writes, so a restored database has a different value. */
+  revision: integer().notNull(),
+});
 
 export type UnmatchedEvent = typeof unmatchedEvents.$inferSelect;

@@ -1,5 +1,6 @@
 import { sql } from 'drizzle-orm';
 import { index, integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+import { EVENT_STATUSES } from '../../domain/calendarEvent';
 import { LESSON_STATUSES } from '../../domain/lessonStatus';
 import { createBooleanColumn, createIdColumn } from './columns';
 import { packages } from './money';
@@ -27,9 +28,14 @@ export const lessons = sqliteTable(
     seriesId: text(),
     calendarId: text(),
     calendarEventId: text(),
-    /** With calendarEventId, identifies one occurrence of a recurring event. */
+    eventSeriesId: text(),
+    /** With eventSeriesId, identifies one occurrence of a recurring event. */
     originalStartTimeMs: integer(),
     eventTitle: text(),
+    /** null while the event starts at startTimeMs. A confirmed lesson does not follow its event. */
+    eventStartTimeMs: integer(),
+    eventStatus: text({ enum: EVENT_STATUSES }).notNull().default('active'),
+    isLinkedByRule: createBooleanColumn(false),
 
     /** Always false while the status is scheduled. */
     isCharged: createBooleanColumn(false),
@@ -51,6 +57,13 @@ export const lessons = sqliteTable(
     index('lessons_needing_note')
       .on(table.endTimeMs)
       .where(sql`is_note_resolved = 0 and status in ('scheduled', 'held')`),
+    // A query uses a partial index only when it repeats the condition with the same literals.
+    index('lessons_scheduled')
+      .on(table.startTimeMs)
+      .where(sql`status = 'scheduled'`),
+    index('lessons_unpaid')
+      .on(table.studentId, table.localDate)
+      .where(sql`is_charged = 1 and paid_at_ms is null and package_id is null`),
   ],
 );
 
