@@ -1,3 +1,31 @@
 import type { notifications as english } from '../en/notifications';
 
-export const notifications: typeof english = {};
+export const notifications: typeof english = {
+  channels: {
+    lessonReminder: 'Recordatorios de clase',
+    notePrompt: 'Avisos para escribir la nota',
+    summary: 'Resúmenes del día',
+    renewal: 'Renovación de bonos',
+  },
+  markHeld: 'Marcar como impartida',
+  reminderTitle: '{{name}} · {{time}}',
+  reminderPlan: 'Plan: {{plan}}',
+  reminderError: 'Atención a: {{error}}',
+  reminderFallback: 'Toca para ver la preparación.',
+  promptTitle: '¿Qué tal ha ido con {{name}}?',
+  promptBody: 'Escribe la nota ahora que lo tienes reciente.',
+  eveningTitle_one: 'Mañana: {{count}} clase',
+  eveningTitle_other: 'Mañana: {{count}} clases',
+  morningTitle_one: 'Hoy: {{count}} clase',
+  morningTitle_other: 'Hoy: {{count}} clases',
+  moreLessons: '+{{count}} más',
+  renewalTitle: 'Toca renovar: {{name}}',
+  renewalBody: 'Su bono se ha agotado o está a punto. Ofrécele el siguiente.',
+  reopenTitle: 'Sigue recibiendo tus recordatorios',
+  reopenBody: 'Abre Lesson Notes para programar los de tus próximas clases.',
+  offTitle: 'Notificaciones desactivadas',
+  offMessage: 'No recibirás recordatorios de clase, avisos de nota ni resúmenes.',
+  turnOn: 'Activar',
+  inexactTitle: 'Los recordatorios pueden llegar tarde',
+  inexactMessage: 'Permite «Alarmas y recordatorios» para que lleguen a su hora.',
+};

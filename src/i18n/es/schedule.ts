@@ -1,3 +1,30 @@
 import type { schedule as english } from '../en/schedule';
 
-export const schedule: typeof english = {};
+export const schedule: typeof english = {
+  addLesson: 'Añadir clase',
+  previousWeek: 'Semana anterior',
+  nextWeek: 'Semana siguiente',
+  chooseDate: 'Ir a una fecha',
+  dayLabel: '{{date}}, {{lessons}}',
+  dailySummary: 'Resumen del día',
+  dailySummaryHint: 'La preparación, para imprimir o compartir',
+  emptyTitle: 'Sin clases',
+  emptyMessage: 'No hay nada reservado este día.',
+  plan: 'Plan: {{plan}}',
+  creditLeft_one: 'Queda {{count}}',
+  creditLeft_other: 'Quedan {{count}}',
+  toConfirm: 'Por confirmar',
+  confirmAll: 'Confirmar todas',
+  markHeld: 'Marcar como impartida: {{name}}',
+  write: 'Escribir',
+  writeFor: 'Escribir una nota para {{name}}',
+  moreFor: 'Más acciones para {{name}}',
+  noStudent: 'Aún sin estudiante',
+  link: 'Vincular',
+  linkEvent: 'Vincular «{{title}}»',
+  calendarOffTitle: 'Sin acceso al calendario',
+  calendarOffMessage: 'Solo se muestran las clases añadidas aquí.',
+  allowAccess: 'Permitir acceso',
+  syncFailedTitle: 'No se ha podido leer tu calendario',
+  syncFailedMessage: 'Puede que falten cambios recientes.',
+};

@@ -1,3 +1,31 @@
 import type { notifications as english } from '../en/notifications';
 
-export const notifications: typeof english = {};
+export const notifications: typeof english = {
+  channels: {
+    lessonReminder: 'Rappels de cours',
+    notePrompt: 'Rappels de note',
+    summary: 'Résumés du jour',
+    renewal: 'Renouvellement des forfaits',
+  },
+  markHeld: 'Marquer comme donné',
+  reminderTitle: '{{name}} à {{time}}',
+  reminderPlan: 'Prévu\u00a0: {{plan}}',
+  reminderError: 'À surveiller\u00a0: {{error}}',
+  reminderFallback: 'Touchez pour voir la préparation.',
+  promptTitle: 'Comment ça s’est passé avec {{name}}\u00a0?',
+  promptBody: 'Écrivez la note tant que c’est frais.',
+  eveningTitle_one: 'Demain\u00a0: {{count}} cours',
+  eveningTitle_other: 'Demain\u00a0: {{count}} cours',
+  morningTitle_one: 'Aujourd’hui\u00a0: {{count}} cours',
+  morningTitle_other: 'Aujourd’hui\u00a0: {{count}} cours',
+  moreLessons: 'et {{count}} de plus',
+  renewalTitle: 'Forfait à renouveler\u00a0: {{name}}',
+  renewalBody: 'Son forfait est épuisé ou presque. Proposez-lui le suivant.',
+  reopenTitle: 'Continuez à recevoir vos rappels',
+  reopenBody: 'Ouvrez Lesson Notes pour programmer ceux de vos prochains cours.',
+  offTitle: 'Notifications désactivées',
+  offMessage: 'Vous ne recevrez ni rappels de cours, ni rappels de note, ni résumés.',
+  turnOn: 'Activer',
+  inexactTitle: 'Les rappels peuvent arriver en retard',
+  inexactMessage: 'Autorisez «\u00a0Alarmes et rappels\u00a0» pour les recevoir à l’heure.',
+};

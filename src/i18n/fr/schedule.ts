@@ -1,3 +1,30 @@
 import type { schedule as english } from '../en/schedule';
 
-export const schedule: typeof english = {};
+export const schedule: typeof english = {
+  addLesson: 'Ajouter un cours',
+  previousWeek: 'Semaine précédente',
+  nextWeek: 'Semaine suivante',
+  chooseDate: 'Aller à une date',
+  dayLabel: '{{date}}, {{lessons}}',
+  dailySummary: 'Résumé du jour',
+  dailySummaryHint: 'La préparation, à imprimer ou à partager',
+  emptyTitle: 'Aucun cours',
+  emptyMessage: 'Rien n’est prévu ce jour-là.',
+  plan: 'Prévu\u00a0: {{plan}}',
+  creditLeft_one: 'Reste {{count}}',
+  creditLeft_other: 'Reste {{count}}',
+  toConfirm: 'À confirmer',
+  confirmAll: 'Tout confirmer',
+  markHeld: 'Marquer comme donné\u00a0: {{name}}',
+  write: 'Écrire',
+  writeFor: 'Écrire une note pour {{name}}',
+  moreFor: 'Plus d’actions pour {{name}}',
+  noStudent: 'Pas encore d’élève',
+  link: 'Associer',
+  linkEvent: 'Associer «\u00a0{{title}}\u00a0»',
+  calendarOffTitle: 'Accès au calendrier désactivé',
+  calendarOffMessage: 'Seuls les cours ajoutés ici sont affichés.',
+  allowAccess: 'Autoriser l’accès',
+  syncFailedTitle: 'Impossible de lire votre calendrier',
+  syncFailedMessage: 'Des changements récents peuvent manquer.',
+};

@@ -1,0 +1,97 @@
+import { useDrawerStatus } from '@react-navigation/drawer';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { RefreshControl, StyleSheet, View } from 'react-native';
+import Animated, {
+  interpolate,
+  useAnimatedScrollHandler,
+  useAnimatedStyle,
+  useSharedValue,
+} from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Cover } from '../../ui/cover/Cover';
+import { LightStatusBar } from '../../ui/LightStatusBar';
+import { Screen, useScreenContentStyle } from '../../ui/Screen';
+import { spacing } from '../../ui/theme/tokens';
+import { useTheme } from '../../ui/theme/useTheme';
+
+/** How far the cover extends below the header, behind a raised first card. */
+export const COVER_OVERLAP = 48;
+/** The header's height below the status bar at the default text size, used until it is measured. */
+const DEFAULT_HEADER_HEIGHT = 136;
+
+interface TodayFrameProps {
+  header: ReactNode;
+  isRefreshing: boolean;
+  onRefresh: () => unknown;
+  children: ReactNode;
+}
+
+/** The cover scrolls with the content and stretches on a pull. The status bar keeps a dark ground throughout. */
+export function TodayFrame({ header, isRefreshing, onRefresh, children }: TodayFrameProps): ReactElement {
+  const { colors, isDark } = useTheme();
+  const insets = useSafeAreaInsets();
+  const contentStyle = useScreenContentStyle();
+  const isDrawerOpen = useDrawerStatus() === 'open';
+  const [headerHeight, setHeaderHeight] = useState(insets.top + DEFAULT_HEADER_HEIGHT);
+  const coverHeight = headerHeight + COVER_OVERLAP;
+
+  const scrollOffset = useSharedValue(0);
+  const handleScroll = useAnimatedScrollHandler(
+    (event) => scrollOffset.set(event.contentOffset.y),
+    [scrollOffset],
+  );
+  const coverStyle = useAnimatedStyle(
+    () => ({
+      transform: [
+        { translateY: -Math.max(scrollOffset.get(), 0) },
+        { scale: 1 - Math.min(scrollOffset.get(), 0) / coverHeight },
+      ],
+    }),
+    [scrollOffset, coverHeight],
+  );
+  const statusBarStyle = useAnimatedStyle(
+    () => ({ opacity: interpolate(scrollOffset.get(), [0, spacing.xl], [0, 1], 'clamp') }),
+    [scrollOffset],
+  );
+
+  return (
+    <Screen>
+      {!isDrawerOpen && <LightStatusBar />}
+      <Animated.View style={[styles.topLayer, styles.cover, { height: coverHeight }, coverStyle]}>
+        <Cover />
+      </Animated.View>
+      <Animated.ScrollView
+        onScroll={handleScroll}
+        scrollEventThrottle={16}
+        contentContainerStyle={styles.scrollContent}
+        refreshControl={
+          <RefreshControl
+            refreshing={isRefreshing}
+            onRefresh={onRefresh}
+            tintColor="#FFFFFF"
+            colors={[colors.accent]}
+            progressBackgroundColor={colors.surface}
+            progressViewOffset={insets.top}
+          />
+        }
+      >
+        <View onLayout={(event) => setHeaderHeight(event.nativeEvent.layout.height)}>{header}</View>
+        <View style={[contentStyle, styles.body]}>{children}</View>
+      </Animated.ScrollView>
+      <Animated.View
+        style={[
+          styles.topLayer,
+          { height: insets.top, backgroundColor: isDark ? colors.background : colors.accent },
+          statusBarStyle,
+        ]}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  topLayer: { position: 'absolute', top: 0, left: 0, right: 0, pointerEvents: 'none' },
+  cover: { overflow: 'hidden', transformOrigin: 'top' },
+  scrollContent: { flexGrow: 1 },
+  body: { paddingTop: 0, gap: spacing.sm },
+});
