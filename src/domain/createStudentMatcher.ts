@@ -1,3 +1,4 @@
+import { indexByKey } from './indexByKey';
 import { CONNECTOR_WORDS, isTitleWord, LESSON_WORDS, SURNAME_PARTICLES } from './lessonWords';
 import { isUnspacedScript, listWords, tokenizeTitle, type TitleToken } from './tokenizeTitle';
 
@@ -13,7 +14,7 @@ interface Phrase {
   words: string[];
 }
 
-type PhrasesByFirstWord = Map<string, Phrase[]>;
+type PhrasesByFirstWord = Map<string | undefined, Phrase[]>;
 
 interface ParsedTitle {
   tokens: TitleToken[];
@@ -22,15 +23,7 @@ interface ParsedTitle {
 }
 
 function indexPhrases(phrases: Phrase[]): PhrasesByFirstWord {
-  const index: PhrasesByFirstWord = new Map();
-  for (const phrase of phrases) {
-    const [firstWord] = phrase.words;
-    if (firstWord === undefined) continue;
-    const siblings = index.get(firstWord);
-    if (siblings) siblings.push(phrase);
-    else index.set(firstWord, [phrase]);
-  }
-  return index;
+  return indexByKey(phrases, ({ words }) => words[0]);
 }
 
 function hasWordsAt(tokens: TitleToken[], startIndex: number, words: string[]): boolean {

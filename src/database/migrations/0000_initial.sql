@@ -40,6 +40,7 @@ CREATE TABLE `unmatched_events` (
 );
 --> statement-breakpoint
 CREATE INDEX `unmatched_events_by_date` ON `unmatched_events` (`local_date`);--> statement-breakpoint
+CREATE INDEX `unmatched_events_by_event` ON `unmatched_events` (`calendar_event_id`);--> statement-breakpoint
 CREATE TABLE `lessons` (
 	`id` text PRIMARY KEY NOT NULL,
 	`student_id` text NOT NULL,

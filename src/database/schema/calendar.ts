@@ -19,7 +19,10 @@ export const unmatchedEvents = sqliteTable(
     /** An ignored event is stored so that undoing the choice restores it after the phone has dropped it. */
     isIgnored: createBooleanColumn(false),
   },
-  (table) => [index('unmatched_events_by_date').on(table.localDate)],
+  (table) => [
+    index('unmatched_events_by_date').on(table.localDate),
+    index('unmatched_events_by_event').on(table.calendarEventId),
+  ],
 );
 
 /** The tutor's manual Link and Ignore choices. */
