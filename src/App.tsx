@@ -5,6 +5,7 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { Formatters } from './i18n/Formatters';
 import { selectLanguage } from './i18n/translator';
 import { AppNavigator } from './navigation/AppNavigator';
+import { useResetNavigationAfterRestore } from './screens/backups/useResetNavigationAfterRestore';
 import { CrashScreen } from './screens/failure/CrashScreen';
 import { DatabaseErrorScreen } from './screens/failure/DatabaseErrorScreen';
 import type { Services } from './services/Services';
@@ -13,10 +14,12 @@ import { useAppStartup } from './stores/useAppStartup';
 import { RootStoreContext } from './stores/useStores';
 import { ErrorBoundary } from './ui/ErrorBoundary';
 import { PresentationProvider } from './ui/PresentationProvider';
+import { ProgressProvider } from './ui/ProgressOverlay';
 import { ToastHost } from './ui/ToastHost';
 
 const ReadyApp = observer(function ReadyApp({ rootStore }: { rootStore: RootStore }): ReactElement {
   const { settings } = rootStore;
+  useResetNavigationAfterRestore(rootStore);
   return (
     <RootStoreContext value={rootStore}>
       <PresentationProvider
@@ -25,8 +28,10 @@ const ReadyApp = observer(function ReadyApp({ rootStore }: { rootStore: RootStor
         colorScheme={settings.values.colorScheme}
       >
         <ErrorBoundary renderFallback={(retry) => <CrashScreen onRetry={retry} />}>
-          <AppNavigator />
-          <ToastHost />
+          <ProgressProvider>
+            <AppNavigator />
+            <ToastHost />
+          </ProgressProvider>
         </ErrorBoundary>
       </PresentationProvider>
     </RootStoreContext>
@@ -42,7 +47,9 @@ function AppContent({ services }: { services: Services }): ReactElement | null {
   const formatters = new Formatters(selectLanguage(localeSettings.languageCodes), localeSettings);
   return (
     <PresentationProvider formatters={formatters} themeName="forest" colorScheme="system">
-      <DatabaseErrorScreen error={startup.error} onRetry={retryStartup} />
+      <ProgressProvider>
+        <DatabaseErrorScreen services={services} error={startup.error} onRetry={retryStartup} />
+      </ProgressProvider>
     </PresentationProvider>
   );
 }

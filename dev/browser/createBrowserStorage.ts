@@ -1,8 +1,11 @@
 import { wrap } from 'comlink';
-import type { Services } from '../../src/services/Services';
+import { FakeBackupStore, type FakeDatabaseFiles } from '../fakes/FakeBackupStore';
+import { selectBrowserFile } from './selectBrowserFile';
 import type { SqliteWorker } from './sqliteWorker';
 
-export interface BrowserStorage extends Pick<Services, 'databaseFiles' | 'backupStore'> {
+export interface BrowserStorage {
+  databaseFiles: FakeDatabaseFiles;
+  backupStore: FakeBackupStore;
   deleteAllFiles(): Promise<void>;
 }
 
@@ -11,19 +14,34 @@ export function createBrowserStorage(): BrowserStorage {
   const worker = wrap<SqliteWorker>(
     new Worker(new URL('./sqliteWorker.ts', import.meta.url), { type: 'module' }),
   );
+  const getAbsolutePath = (path: string): string => `/${path}`;
 
-  return {
-    databaseFiles: {
-      async openDriver(fileName) {
-        const connectionId = await worker.openConnection(`/${fileName}`);
-        return {
-          executeStatement: (statement, parameters = []) =>
-            worker.executeStatement(connectionId, statement, parameters),
-          close: () => worker.closeConnection(connectionId),
-        };
-      },
+  const databaseFiles: FakeDatabaseFiles = {
+    getAbsolutePath,
+    async openDriver(path) {
+      const connectionId = await worker.openConnection(getAbsolutePath(path));
+      return {
+        executeStatement: (statement, parameters = []) =>
+          worker.executeStatement(connectionId, statement, parameters),
+        close: () => worker.closeConnection(connectionId),
+      };
     },
-    backupStore: {}, // SKELETON
-    deleteAllFiles: () => worker.deleteAllFiles(),
+    getFileSize: (path) => worker.getFileSize(getAbsolutePath(path)),
+    listFiles: (directoryPath) => worker.listFiles(getAbsolutePath(directoryPath)),
+    // The pool is a flat map of paths, so a directory needs only free slots for its files.
+    createDirectory: () => worker.reserveFileSlots(),
+    copyFile: (sourcePath, targetPath) =>
+      worker.copyFile(getAbsolutePath(sourcePath), getAbsolutePath(targetPath)),
+    async moveFile(sourcePath, targetPath) {
+      await databaseFiles.copyFile(sourcePath, targetPath);
+      await databaseFiles.deleteFile(sourcePath);
+    },
+    deleteFile: (path) => worker.deleteFile(getAbsolutePath(path)),
+    readBytes: (path) => worker.readBytes(getAbsolutePath(path)),
+    writeBytes: (path, bytes) => worker.writeBytes(getAbsolutePath(path), bytes),
   };
+
+  const backupStore = new FakeBackupStore(databaseFiles);
+  backupStore.filePicker.selectFile = selectBrowserFile;
+  return { databaseFiles, backupStore, deleteAllFiles: () => worker.deleteAllFiles() };
 }

@@ -18,11 +18,15 @@ export class Database {
   private readonly mutex = new Mutex();
   private readonly revision = observable.box(0);
   private readonly handle: DatabaseHandle;
+  private connectionState: 'open' | 'reopening' | 'closed' = 'open';
 
-  constructor(private readonly driver: SqlDriver) {
+  constructor(
+    private driver: SqlDriver,
+    private readonly reopenDriver: () => Promise<SqlDriver>,
+  ) {
     this.handle = drizzle(
       async (statement, parameters, method) => {
-        const rows = await driver.executeStatement(statement, parameters);
+        const rows = await this.driver.executeStatement(statement, parameters);
         // For "get", drizzle expects the row itself, or undefined when there is none.
         return { rows: method === 'get' ? (rows[0] as unknown[]) : rows };
       },
@@ -31,7 +35,7 @@ export class Database {
     );
   }
 
-  /** Observable. Increments after each `write` that changed a row. */
+  /** Observable. Increments after each `write` that changed a row, and after `replaceFile`. */
   get databaseRevision(): number {
     return this.revision.get();
   }
@@ -50,7 +54,7 @@ export class Database {
           hasChanges: (await this.countChanges()) > initialChangeCount,
         };
       });
-      if (hasChanges) runInAction(() => this.revision.set(this.revision.get() + 1));
+      if (hasChanges) this.incrementRevision();
       return result;
     });
   }
@@ -60,17 +64,49 @@ export class Database {
     return this.runExclusive(() => runInTransaction(this.driver, () => mutation(this.handle)));
   }
 
+  /** Writes a consistent copy that holds every committed write. `absolutePath` must not exist. */
+  async writeSnapshot(absolutePath: string): Promise<void> {
+    await this.runExclusive(() => this.driver.executeStatement('VACUUM INTO ?', [absolutePath]));
+  }
+
+  /**
+   * Runs `commitReplacement` and closes the connection. The next operation reopens it, and a failure to reopen
+   * fails only that operation, so no write can reach the replaced file.
+   */
+  replaceFile(commitReplacement: () => Promise<void>): Promise<void> {
+    return this.runExclusive(async () => {
+      await commitReplacement();
+      this.connectionState = 'reopening';
+      this.incrementRevision();
+      await this.driver.close();
+    });
+  }
+
   close(): Promise<void> {
-    return this.runExclusive(() => this.driver.close());
+    return this.mutex.runExclusive(async () => {
+      const isOpen = this.connectionState === 'open';
+      this.connectionState = 'closed';
+      if (isOpen) await this.driver.close();
+    });
   }
 
   private async runExclusive<Result>(operation: () => Promise<Result>): Promise<Result> {
     try {
-      return await this.mutex.runExclusive(operation);
+      return await this.mutex.runExclusive(async () => {
+        if (this.connectionState === 'reopening') {
+          this.driver = await this.reopenDriver();
+          this.connectionState = 'open';
+        }
+        return operation();
+      });
     } catch (error) {
       // drizzle's wrapper lists the bound parameters, which would copy note text into the device log.
       throw error instanceof DrizzleQueryError ? error.cause : error;
     }
+  }
+
+  private incrementRevision(): void {
+    runInAction(() => this.revision.set(this.revision.get() + 1));
   }
 
   private countChanges(): Promise<number> {

@@ -1,27 +1,38 @@
 import { useEffect, useState } from 'react';
 import type { Services } from '../services/Services';
 import type { Unsubscribe } from '../services/Unsubscribe';
-import { openRootStore } from './openRootStore';
+import { acquireRootStore } from './acquireRootStore';
 import type { RootStore } from './RootStore';
 
 export type StartupState =
   { status: 'loading' } | { status: 'ready'; rootStore: RootStore } | { status: 'failed'; error: unknown };
 
+export interface StartupAttempt {
+  /** Confirms the restore once the restored database is open. */
+  isAfterRestore: boolean;
+}
+
 /** Opens the database and runs the stores for as long as the component is mounted. */
-export function useAppStartup(services: Services): { startup: StartupState; retryStartup: () => void } {
+export function useAppStartup(services: Services): {
+  startup: StartupState;
+  retryStartup: (attempt: StartupAttempt) => void;
+} {
   const [startup, setStartup] = useState<StartupState>({ status: 'loading' });
-  const [retryCount, setRetryCount] = useState(0);
+  const [attempt, setAttempt] = useState<StartupAttempt>({ isAfterRestore: false });
 
   useEffect(() => {
     let isMounted = true;
     let stopStores: Unsubscribe | undefined;
-    const openingStore = openRootStore(services).then(
-      (rootStore) => {
+    const acquiringStore = acquireRootStore(services).then(
+      (reference) => {
+        const { rootStore } = reference;
         if (isMounted) {
           stopStores = rootStore.start();
+          if (attempt.isAfterRestore)
+            rootStore.toasts.showSuccess(rootStore.settings.translate('backups.restored'));
           setStartup({ status: 'ready', rootStore });
         }
-        return rootStore;
+        return reference;
       },
       (error: unknown) => {
         console.warn(error);
@@ -31,13 +42,13 @@ export function useAppStartup(services: Services): { startup: StartupState; retr
     return () => {
       isMounted = false;
       stopStores?.();
-      openingStore.then((rootStore) => rootStore?.database.close()).catch(console.warn);
+      acquiringStore.then((reference) => reference?.releaseRootStore()).catch(console.warn);
     };
-  }, [services, retryCount]);
+  }, [services, attempt]);
 
   useEffect(() => {
     if (startup.status !== 'loading') services.appLifecycle.hideSplashScreen().catch(console.warn);
   }, [services, startup.status]);
 
-  return { startup, retryStartup: () => setRetryCount(retryCount + 1) };
+  return { startup, retryStartup: setAttempt };
 }
