@@ -25,6 +25,7 @@ export async function listPackageUsages(
       priceMinorUnits: packages.priceMinorUnits,
       currencyCode: packages.currencyCode,
       purchaseDate: packages.purchaseDate,
+      paidAtMs: packages.paidAtMs,
       renewalThreshold: packages.renewalThreshold,
       linkedLessonCount: sql<number>`(select count(*) from lessons where lessons.package_id = packages.id)`,
       linkedShareMinorUnits: sql<number>`(

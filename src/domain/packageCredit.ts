@@ -10,6 +10,7 @@ export interface PackageUsage {
   priceMinorUnits: number;
   currencyCode: string;
   purchaseDate: LocalDate;
+  paidAtMs: number | null;
   renewalThreshold: number;
   /** The lessons that refer to the package, and the sum of their stored shares. */
   linkedLessonCount: number;

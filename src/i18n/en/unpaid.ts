@@ -1,1 +1,22 @@
-export const unpaid = {};
+export const unpaid = {
+  title: 'Unpaid',
+  totalOwed: 'Owed to you',
+  notPaid: 'Not paid',
+  markPaid: 'Mark as paid',
+  markUnpaid: 'Mark as unpaid',
+  markItemPaid: 'Mark as paid: {{item}}',
+  markAllPaid: 'All paid',
+  markAllPaidLabel: 'All paid: {{name}}',
+  markedPaid: 'Marked as paid',
+  markedUnpaid: 'Marked as unpaid',
+  remind: 'Remind',
+  remindLabel: 'Remind {{name}}',
+  statement: 'Statement',
+  statementLabel: 'Statement for {{name}}',
+  packageItem_one: 'Package of {{count}} lesson',
+  packageItem_other: 'Package of {{count}} lessons',
+  packageCount_one: '{{count}} package',
+  packageCount_other: '{{count}} packages',
+  emptyTitle: 'Everyone has paid',
+  emptyMessage: 'Private lessons and packages stay here until you mark them as paid.',
+};

@@ -1,3 +1,40 @@
 import type { lessonActions as english } from '../en/lessonActions';
 
-export const lessonActions: typeof english = {};
+export const lessonActions: typeof english = {
+  cancelLesson: 'Annuler le cours',
+  charge: 'Facturer',
+  free: 'Offert',
+  oppositeCharge: {
+    held: 'Cours offert',
+    noShow: 'Facturer l’absence',
+    cancelled: 'Facturer l’annulation',
+  },
+  addCharge: 'Facturer ce cours',
+  removeCharge: 'Ne pas facturer',
+  reinstate: 'Remettre au planning',
+  reinstated: 'Cours remis au planning',
+  skipNote: 'Passer la note',
+  noteSkipped: 'Note passée',
+  setPrice: 'Essai ou tarif spécial',
+  confirmedCharged: {
+    held: 'Cours donné',
+    noShow: 'Absence facturée',
+    cancelled: 'Cours annulé, facturé',
+  },
+  confirmedUncharged: {
+    held: 'Cours offert',
+    noShow: 'Absence non facturée',
+    cancelled: 'Cours annulé, non facturé',
+  },
+  confirmedAll_one: '{{count}} cours marqué comme donné',
+  confirmedAll_other: '{{count}} cours marqués comme donnés',
+  fromPackage_one: 'Sur le forfait · {{count}} restant ensuite',
+  fromPackage_other: 'Sur le forfait · {{count}} restants ensuite',
+  noCreditUsed: 'Non décompté du forfait',
+  notCounted: 'Non compté dans les revenus',
+  atTrialPrice: 'Au tarif d’essai',
+  atOwnPrice: 'À un tarif spécial',
+  atUsualPrice: 'Au tarif habituel',
+  noPriceYet: 'Aucun tarif défini',
+  throughPlatform: 'Payé via {{platform}}',
+};

@@ -1,0 +1,73 @@
+import { asc, eq } from 'drizzle-orm';
+import type { LessonStatus } from '../domain/lessonStatus';
+import type { LocalDate } from '../domain/localDate';
+import {
+  calculatePackageBalances,
+  countRemainingCredits,
+  type PackageBalance,
+  type PackageUsage,
+} from '../domain/packageCredit';
+import type { PriceTerms } from '../domain/priceHistory';
+import type { DatabaseHandle } from './Database';
+import { listPackageUsages } from './packageBalances';
+import { listCoverableLessons } from './packages';
+import { findCurrentPrice } from './prices';
+import { lessons } from './schema/lessons';
+
+export interface PackageOverview {
+  balance: PackageBalance;
+  /** The packages with credit in order of use, or the newest package when none has any. */
+  currentPackages: PackageUsage[];
+  /** Newest first. */
+  pastPackages: PackageUsage[];
+}
+
+export interface PackageLesson {
+  id: string;
+  localDate: LocalDate;
+  status: LessonStatus;
+}
+
+export interface PackageFormData {
+  /** Oldest first. */
+  packages: PackageUsage[];
+  currentPrice: PriceTerms | null;
+  coverableLessonCount: number;
+}
+
+/** Returns null when the student has never had a package. */
+export async function findPackageOverview(
+  handle: DatabaseHandle,
+  { studentId }: { studentId: string },
+): Promise<PackageOverview | null> {
+  const usages = await listPackageUsages(handle, { studentIds: [studentId] });
+  const [balance] = calculatePackageBalances(usages);
+  if (!balance) return null;
+  const openPackages = usages.filter((usage) => countRemainingCredits(usage) > 0);
+  const currentPackages = openPackages.length > 0 ? openPackages : usages.slice(-1);
+  const pastPackages = usages.filter((usage) => !currentPackages.includes(usage)).reverse();
+  return { balance, currentPackages, pastPackages };
+}
+
+/** Oldest first. */
+export async function listPackageLessons(
+  handle: DatabaseHandle,
+  { packageId }: { packageId: string },
+): Promise<PackageLesson[]> {
+  return handle
+    .select({ id: lessons.id, localDate: lessons.localDate, status: lessons.status })
+    .from(lessons)
+    .where(eq(lessons.packageId, packageId))
+    .orderBy(asc(lessons.startTimeMs));
+}
+
+export async function getPackageFormData(
+  handle: DatabaseHandle,
+  { studentId, todayDate }: { studentId: string; todayDate: LocalDate },
+): Promise<PackageFormData> {
+  return {
+    packages: await listPackageUsages(handle, { studentIds: [studentId] }),
+    currentPrice: await findCurrentPrice(handle, { studentId, todayDate }),
+    coverableLessonCount: (await listCoverableLessons(handle, { studentId })).length,
+  };
+}
