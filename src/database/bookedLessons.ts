@@ -1,5 +1,5 @@
 import { sql, type SQL } from 'drizzle-orm';
-import type { LocalDate } from '../domain/localDate';
+import { DAY_MS, type LocalDate } from '../domain/localDate';
 
 // These subqueries correlate with the `students` table of the enclosing statement.
 
@@ -11,14 +11,12 @@ export const LATEST_BOOKING_DATE = sql<LocalDate | null>`(
   select booked.local_date from lessons booked where ${IS_BOOKED} order by booked.start_time_ms desc limit 1
 )`;
 
-const MAX_LESSON_DURATION_MS = 24 * 60 * 60 * 1000;
-
-/** The rowid of the student's lesson in progress, or else of the next one. */
-export function selectNextLessonRowId(nowMs: number): SQL {
+/** The start time of the student's lesson in progress, or else of the next one. */
+export function selectNextLessonStart(nowMs: number): SQL<number | null> {
   // The bound on start_time_ms keeps the index scan independent of the length of the history.
   return sql`(
-    select booked.rowid from lessons booked
-    where ${IS_BOOKED} and booked.start_time_ms > ${nowMs - MAX_LESSON_DURATION_MS} and booked.end_time_ms > ${nowMs}
+    select booked.start_time_ms from lessons booked
+    where ${IS_BOOKED} and booked.start_time_ms > ${nowMs - DAY_MS} and booked.end_time_ms > ${nowMs}
     order by booked.start_time_ms limit 1
   )`;
 }

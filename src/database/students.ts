@@ -110,19 +110,26 @@ export async function updateStudentProfile(
   await handle.update(students).set(profile).where(eq(students.id, studentId));
 }
 
-/** Throws StudentLimitError when unarchiving exceeds the free limit. Setting the current state changes nothing. */
+/** Returns the row as it was before. Throws StudentLimitError when unarchiving exceeds the free limit. */
 export async function setStudentArchived(
   handle: DatabaseHandle,
   parameters: { studentId: string; isArchived: boolean; isUnlocked: boolean; nowMs: number },
-): Promise<void> {
+): Promise<Student> {
   const { studentId, isArchived, isUnlocked, nowMs } = parameters;
   const student = await findStudent(handle, { studentId });
-  if (!student || (student.archivedAtMs !== null) === isArchived) return;
+  if (!student) throw new Error(`student with id ${studentId} does not exist`);
+  if ((student.archivedAtMs !== null) === isArchived) return student;
   if (!isArchived) await assertStudentSlots(handle, { requestedCount: 1, isUnlocked });
-  await handle
-    .update(students)
-    .set({ archivedAtMs: isArchived ? nowMs : null })
-    .where(eq(students.id, studentId));
+  await writeArchivedTime(handle, { id: studentId, archivedAtMs: isArchived ? nowMs : null });
+  return student;
+}
+
+/** Does not check the free limit, so that Undo works with more than five active students after a restore. */
+export async function writeArchivedTime(
+  handle: DatabaseHandle,
+  { id, archivedAtMs }: Pick<Student, 'id' | 'archivedAtMs'>,
+): Promise<void> {
+  await handle.update(students).set({ archivedAtMs }).where(eq(students.id, id));
 }
 
 export async function recordMessageOpened(

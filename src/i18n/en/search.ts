@@ -1,1 +1,7 @@
-export const search = {};
+export const search = {
+  placeholder: 'Students and notes',
+  notes: 'Notes',
+  promptTitle: 'Search your notebook',
+  promptMessage: 'Find a student, a topic or a correction in any lesson.',
+  noMatchesMessage: 'Try fewer words, or just the start of a word.',
+};

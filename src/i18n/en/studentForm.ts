@@ -1,1 +1,41 @@
-export const studentForm = {};
+export const studentForm = {
+  newTitle: 'New student',
+  editTitle: 'Edit student',
+  name: 'Name',
+  nameRequired: 'Enter a name.',
+  tooLong: 'Use at most {{limit}} characters.',
+  duplicateName:
+    'You already have a student with this name. Add a surname or an initial so that calendar lessons go to the right one.',
+  duplicateArchivedName:
+    'An archived student has this name. If it’s the same person, unarchive them to keep their history together.',
+  matchKeys: 'Calendar keywords',
+  matchKeysHint: 'Other names in your event titles, separated by commas.',
+  optional: 'Optional',
+  language: 'Language for messages and reports',
+  priceSection: 'Price',
+  teachingSection: 'Teaching',
+  level: 'Level',
+  noLevel: 'Not set',
+  goal: 'Goal',
+  goalPlaceholder: 'An exam, a new job, a trip…',
+  meetingUrl: 'Meeting link',
+  meetingUrlPlaceholder: 'https://…',
+  meetingUrlInvalid: 'Enter a web link, such as https://meet.example.com/abc.',
+  notes: 'Private notes',
+  notesHint: 'Never included in messages or reports.',
+  isActive: 'Active',
+  isActiveHint: 'Turn off to archive. Notes and earnings are kept.',
+  limitTitle: 'Not saved yet',
+  limitMessage:
+    'The free version has room for {{limit}} active students. Unlock it, or archive someone and save again.',
+  added: '{{name}} added',
+  saved: 'Changes saved',
+  delete: 'Delete student',
+  deleteTitle: 'Delete {{name}}?',
+  deleteMessage:
+    'This also deletes {{lessons}}, {{notes}} and {{packages}}, and removes them from your earnings. A backup is made first. To keep the history, archive instead.',
+  packageCount_one: '{{count}} package',
+  packageCount_other: '{{count}} packages',
+  deleted: '{{name}} deleted',
+  deleteFailed: 'Couldn’t back up and delete. Nothing was deleted.',
+};

@@ -1,3 +1,55 @@
 import type { students as english } from '../en/students';
 
-export const students: typeof english = {};
+export const students: typeof english = {
+  add: 'Añadir estudiante',
+  filterLabel: 'Filtrar estudiantes',
+  filters: {
+    active: 'En activo {{total}}',
+    atRisk: 'En riesgo {{total}}',
+    archived: 'Archivo {{total}}',
+  },
+  limitBadge: '{{total}} de {{limit}}',
+  limitLabel: '{{total}} de {{limit}} estudiantes en activo. Desbloquear estudiantes sin límite',
+  inLesson: 'En clase ahora',
+  lastLessonToday: 'Última clase hoy',
+  lastLessonDays_one: 'Última clase ayer',
+  lastLessonDays_other: 'Última clase hace {{count}} días',
+  lastLessonDate: 'Última clase el {{date}}',
+  noLessons: 'Aún sin clases',
+  creditBadge_one: 'Queda {{count}}',
+  creditBadge_other: 'Quedan {{count}}',
+  owesBadge: 'Debe {{amount}}',
+  archivedBadge: 'En el archivo',
+  find: 'Buscar a mis estudiantes',
+  findHint: 'A partir de las clases de tu calendario',
+  import: 'Importar una hoja de cálculo',
+  importHint: 'CSV o Excel',
+  archiveOne: 'Archivar estudiante',
+  archiveHint: 'Se conservan las notas y los ingresos',
+  archive: 'Archivar',
+  unarchive: 'Desarchivar',
+  archived: 'Has archivado a {{name}}',
+  unarchived: '{{name}} vuelve a estar en activo',
+  emptyTitle: 'Añade tu primer estudiante',
+  emptyMessage: 'Las clases de tu calendario se vinculan por el nombre.',
+  emptyFilters: {
+    active: {
+      title: 'No hay estudiantes en activo',
+      message: 'Añade a alguien o recupéralo del archivo.',
+    },
+    atRisk: {
+      title: 'Nadie en riesgo',
+      message: 'Aquí aparecen tus estudiantes habituales si dejan de reservar.',
+    },
+    archived: {
+      title: 'El archivo está vacío',
+      message: 'Archiva a quien haya dejado las clases. Sus notas y tus ingresos se conservan.',
+    },
+  },
+  noMatchesMessage: 'Nadie se llama así en esta lista.',
+  searchEverywhere: 'Buscar en todo',
+  missingTitle: 'Esta ficha se ha eliminado',
+  missingMessage: 'Puedes recuperarla restaurando una copia de seguridad.',
+  openBackups: 'Ver las copias de seguridad',
+  showMore: 'Mostrar más',
+};

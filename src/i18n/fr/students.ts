@@ -1,3 +1,55 @@
 import type { students as english } from '../en/students';
 
-export const students: typeof english = {};
+export const students: typeof english = {
+  add: 'Ajouter un élève',
+  filterLabel: 'Filtrer les élèves',
+  filters: {
+    active: 'Actifs {{total}}',
+    atRisk: 'À relancer {{total}}',
+    archived: 'Archivés {{total}}',
+  },
+  limitBadge: '{{total}} sur {{limit}}',
+  limitLabel: '{{total}} sur {{limit}} élèves actifs. Débloquer un nombre illimité d’élèves',
+  inLesson: 'En cours actuellement',
+  lastLessonToday: 'Dernier cours aujourd’hui',
+  lastLessonDays_one: 'Dernier cours hier',
+  lastLessonDays_other: 'Dernier cours il y a {{count}} jours',
+  lastLessonDate: 'Dernier cours le {{date}}',
+  noLessons: 'Pas encore de cours',
+  creditBadge_one: 'Reste {{count}}',
+  creditBadge_other: 'Reste {{count}}',
+  owesBadge: 'Doit {{amount}}',
+  archivedBadge: 'Aux archives',
+  find: 'Trouver mes élèves',
+  findHint: 'À partir des cours de votre calendrier',
+  import: 'Importer un tableau',
+  importHint: 'CSV ou Excel',
+  archiveOne: 'Archiver un élève',
+  archiveHint: 'Les notes et les revenus sont conservés',
+  archive: 'Archiver',
+  unarchive: 'Désarchiver',
+  archived: 'Vous avez archivé {{name}}',
+  unarchived: 'Vous avez désarchivé {{name}}',
+  emptyTitle: 'Ajoutez votre premier élève',
+  emptyMessage: 'Les cours de votre calendrier lui seront associés grâce à son nom.',
+  emptyFilters: {
+    active: {
+      title: 'Aucun élève actif',
+      message: 'Ajoutez un élève ou ressortez une fiche des archives.',
+    },
+    atRisk: {
+      title: 'Personne à relancer',
+      message: 'Vos élèves réguliers apparaissent ici s’ils cessent de réserver.',
+    },
+    archived: {
+      title: 'Les archives sont vides',
+      message: 'Archivez les élèves qui ont arrêté. Leurs notes et vos revenus sont conservés.',
+    },
+  },
+  noMatchesMessage: 'Personne ne porte ce nom dans cette liste.',
+  searchEverywhere: 'Chercher partout',
+  missingTitle: 'Cette fiche a été supprimée',
+  missingMessage: 'Vous pouvez la récupérer en restaurant une sauvegarde.',
+  openBackups: 'Voir les sauvegardes',
+  showMore: 'Afficher plus',
+};

@@ -1,11 +1,35 @@
 import type { StaticScreenProps } from '@react-navigation/native';
+import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
+import { findStudentWithPrice } from '../../database/studentOverview';
+import { useLiveQuery } from '../../stores/useLiveQuery';
+import { useStores } from '../../stores/useStores';
+import { QueryView } from '../../ui/QueryView';
 import { Screen } from '../../ui/Screen';
+import { DeletedStudentState } from '../students/StudentsEmptyStates';
+import { StudentForm } from './StudentForm';
 
-// SKELETON
+const EditStudentForm = observer(function EditStudentForm({
+  studentId,
+}: {
+  studentId: string;
+}): ReactElement {
+  const query = useLiveQuery(findStudentWithPrice, { studentId, todayDate: useStores().clock.todayDate });
+  if (query.data) return <StudentForm {...query.data} />;
+  return (
+    <Screen header={{ navigationButton: 'close' }}>
+      <QueryView query={query}>{() => <DeletedStudentState />}</QueryView>
+    </Screen>
+  );
+});
+
 export function StudentFormScreen({
   route,
 }: StaticScreenProps<{ studentId?: string; initialName?: string }>): ReactElement {
-  void route;
-  return <Screen header={{ navigationButton: 'close' }}>{null}</Screen>;
+  const { studentId, initialName } = route.params;
+  return studentId === undefined ? (
+    <StudentForm initialName={initialName} />
+  ) : (
+    <EditStudentForm studentId={studentId} />
+  );
 }

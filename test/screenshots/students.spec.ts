@@ -1,0 +1,93 @@
+import { captureScreens } from './captureScreens';
+
+captureScreens('students list', {}, async ({ page, t, captureScreen, pressButton, openDrawerScreen }) => {
+  await openDrawerScreen('Students');
+  await captureScreen('students');
+  await page.getByRole('radio').nth(2).click();
+  await captureScreen('students-archived');
+  await page.getByRole('textbox').fill('zzz');
+  await captureScreen('students-no-matches');
+  await pressButton(t('common.more'));
+  await captureScreen('students-menu');
+  await pressButton(t('students.archiveOne'));
+  await page.getByRole('radio', { name: /Kenji/ }).waitFor();
+  await captureScreen('students-archive-sheet');
+});
+
+captureScreens('student detail', {}, async ({ page, t, captureScreen, pressButton, openRoute }) => {
+  await openRoute('StudentDetail', { studentId: 'lucia' });
+  for (const tab of ['timeline', 'homework', 'errors', 'package', 'prices']) {
+    await page.getByRole('tab', { name: t(`studentDetail.tabs.${tab}`) }).click();
+    await captureScreen(`student-${tab}`);
+  }
+  await pressButton(t('common.more'));
+  await captureScreen('student-menu');
+  await pressButton(t('students.archive'));
+  await page.getByText(t('studentDetail.archivedMessage')).waitFor();
+  await captureScreen('student-archived');
+  await openRoute('StudentDetail', { studentId: 'deleted' });
+  await captureScreen('student-deleted');
+});
+
+captureScreens('student form', {}, async ({ page, t, captureScreen, pressButton, openRoute }) => {
+  await openRoute('StudentForm', { studentId: 'kenji' });
+  await captureScreen('student-form-edit');
+  await page.getByLabel(t('studentForm.meetingUrl')).fill('my room');
+  await pressButton(t('common.save'));
+  await page.getByRole('button', { name: t('studentForm.delete') }).scrollIntoViewIfNeeded();
+  await captureScreen('student-form-invalid');
+  await pressButton(t('studentForm.delete'));
+  await captureScreen('student-form-delete');
+});
+
+captureScreens(
+  'student limit',
+  { scenario: 'free-limit' },
+  async ({ page, t, captureScreen, pressButton, openDrawerScreen }) => {
+    await openDrawerScreen('Students');
+    await captureScreen('students-free-limit');
+    await pressButton(t('students.add'));
+    await page.getByLabel(t('studentForm.name'), { exact: true }).fill('Kenji Sato');
+    await captureScreen('student-form-duplicate');
+    await pressButton(t('common.save'));
+    await page.waitForFunction(() => window.previewNavigation.getCurrentRoute().name === 'Unlock');
+    await page.evaluate(() => window.previewNavigation.goBack());
+    await captureScreen('student-form-blocked');
+  },
+);
+
+captureScreens(
+  'no students',
+  { scenario: 'empty' },
+  async ({ page, t, captureScreen, pressButton, openDrawerScreen }) => {
+    await openDrawerScreen('AtRisk');
+    await captureScreen('at-risk-empty');
+    await openDrawerScreen('Students');
+    await captureScreen('students-empty');
+    await pressButton(t('students.add'));
+    await captureScreen('student-form-new');
+    await page.getByLabel(t('studentForm.name'), { exact: true }).fill('Ana Ruiz');
+    await pressButton(t('common.save'));
+    await pressButton(/Ana Ruiz/);
+    for (const tab of ['timeline', 'homework', 'errors']) {
+      await page.getByRole('tab', { name: t(`studentDetail.tabs.${tab}`) }).click();
+      await captureScreen(`student-${tab}-empty`);
+    }
+  },
+);
+
+captureScreens('at risk', {}, async ({ page, t, captureScreen, openDrawerScreen }) => {
+  await openDrawerScreen('AtRisk');
+  await captureScreen('at-risk');
+  await page.getByText(t('atRisk.snooze'), { exact: true }).first().click();
+  await captureScreen('at-risk-snoozed');
+});
+
+captureScreens('search', {}, async ({ page, captureScreen, openRoute }) => {
+  await openRoute('Search');
+  await captureScreen('search-prompt');
+  await page.getByRole('textbox').fill('pr');
+  await captureScreen('search-results');
+  await page.getByRole('textbox').fill('zzz');
+  await captureScreen('search-no-matches');
+});
