@@ -76,7 +76,7 @@ export async function deleteErrorTag(handle: DatabaseHandle, { id }: { id: strin
   await updateErrorTag(handle, { id, isArchived: true });
 }
 
-/** Reverses `deleteErrorTag`. */
+/** Reverses `updateErrorTag` or `deleteErrorTag`, given the earlier row. */
 export async function restoreErrorTag(
   handle: DatabaseHandle,
   { id, customLabel, isArchived }: StoredErrorTag,
@@ -84,5 +84,5 @@ export async function restoreErrorTag(
   await handle
     .insert(errorTags)
     .values({ id, customLabel, isArchived })
-    .onConflictDoUpdate({ target: errorTags.id, set: { isArchived } });
+    .onConflictDoUpdate({ target: errorTags.id, set: { customLabel, isArchived } });
 }

@@ -1,5 +1,5 @@
 import { index, integer, primaryKey, sqliteTable, text } from 'drizzle-orm/sqlite-core';
-import type { NoteContent } from '../../domain/noteContent';
+import type { NoteDraft } from '../../domain/noteContent';
 import { createBooleanColumn, createIdColumn, createTextColumn } from './columns';
 import { lessons } from './lessons';
 import { students } from './students';
@@ -23,7 +23,7 @@ export const noteDrafts = sqliteTable('note_drafts', {
   lessonId: text()
     .primaryKey()
     .references(() => lessons.id, { onDelete: 'cascade' }),
-  content: text({ mode: 'json' }).$type<NoteContent>().notNull(),
+  content: text({ mode: 'json' }).$type<NoteDraft>().notNull(),
   updatedAtMs: integer().notNull(),
 });
 

@@ -4,6 +4,8 @@ export const briefing = {
   openStudent: 'Open {{name}}’s page',
   level: 'Level {{level}}',
   goal: 'Goal',
+  goBack: 'Go back',
+  videoCall: 'Video call',
   join: 'Join',
   joinFailed: 'Couldn’t open the meeting link. Check it on the student’s page.',
   planForToday: 'Plan for today',

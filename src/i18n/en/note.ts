@@ -1,8 +1,9 @@
 export const note = {
-  draftSaved: 'Draft saved',
+  draftStatus: {
+    saved: 'Draft saved',
+    failed: 'Draft not saved',
+  },
   draftFailed: 'Couldn’t save the draft. What you typed is still here.',
-  leaveTitle: 'Leave without your latest changes?',
-  leaveMessage: 'The draft couldn’t be saved, so they would be lost.',
   status: 'Lesson status',
   otherNotesLabel: 'Other notes · only for you',
   placeholders: {
@@ -15,13 +16,13 @@ export const note = {
   fieldTooLong: 'Up to {{limit}} characters fit here. Remove {{excess}} to save.',
   noteTooLong: 'Not saved: each field holds up to {{limit}} characters.',
   sameAsPlanned: 'Same as planned',
-  plannedPlaceholder: 'Planned: {{plan}}',
   earlierHomework: 'Earlier homework · tick what’s done',
   moreTags: 'More…',
   newTag: 'Tag',
   followUp: 'Follow-up',
   saved: 'Note saved',
   nextNote: 'Next: {{name}}',
+  unsavedTitle: 'Unsaved changes',
   unsavedChanges: 'These changes aren’t in the saved note yet.',
   discardChanges: 'Discard changes',
   changesDiscarded: 'Back to the saved note',

@@ -6,6 +6,8 @@ export const briefing: typeof english = {
   openStudent: 'Abrir la ficha de {{name}}',
   level: 'Nivel {{level}}',
   goal: 'Objetivo',
+  goBack: 'Volver',
+  videoCall: 'Videollamada',
   join: 'Entrar',
   joinFailed: 'No se pudo abrir el enlace de la videollamada. Revísalo en su ficha.',
   planForToday: 'Plan para hoy',

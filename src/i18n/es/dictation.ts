@@ -9,11 +9,11 @@ export const dictation: typeof english = {
   paused: 'Micrófono apagado',
   example: '«Vimos el pretérito. Errores: preposiciones. Deberes: página 12. La próxima vez, el futuro».',
   exampleLabel: 'Prueba a decir',
+  pause: 'Pausar',
   keepTalking: 'Seguir dictando',
   reviewTitle: 'Revisa antes de añadir',
   reviewSubtitle: 'Se añadirá después de lo que ya has escrito.',
   insert: 'Añadir a la nota',
-  inserted: 'Añadido a la nota',
   dismissed: 'Dictado sin añadir',
   deniedTitle: 'El micrófono está desactivado',
   deniedMessage:

@@ -1,10 +1,11 @@
 import type { note as english } from '../en/note';
 
 export const note: typeof english = {
-  draftSaved: 'Borrador guardado',
+  draftStatus: {
+    saved: 'Borrador guardado',
+    failed: 'Borrador sin guardar',
+  },
   draftFailed: 'No se pudo guardar el borrador. Lo que escribiste sigue aquí.',
-  leaveTitle: '¿Salir sin los últimos cambios?',
-  leaveMessage: 'No se pudo guardar el borrador, así que se perderían.',
   status: 'Estado de la clase',
   otherNotesLabel: 'Otras notas · solo para ti',
   placeholders: {
@@ -17,13 +18,13 @@ export const note: typeof english = {
   fieldTooLong: 'Aquí caben hasta {{limit}} caracteres. Quita {{excess}} para guardar.',
   noteTooLong: 'No se ha guardado: cada campo admite hasta {{limit}} caracteres.',
   sameAsPlanned: 'Según lo previsto',
-  plannedPlaceholder: 'Previsto: {{plan}}',
   earlierHomework: 'Deberes anteriores · marca los hechos',
   moreTags: 'Más…',
   newTag: 'Etiqueta',
   followUp: 'Seguimiento',
   saved: 'Nota guardada',
   nextNote: 'Siguiente: {{name}}',
+  unsavedTitle: 'Cambios sin guardar',
   unsavedChanges: 'Estos cambios aún no están en la nota guardada.',
   discardChanges: 'Descartar cambios',
   changesDiscarded: 'Has vuelto a la nota guardada',

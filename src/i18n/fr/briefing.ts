@@ -6,6 +6,8 @@ export const briefing: typeof english = {
   openStudent: 'Ouvrir la fiche de {{name}}',
   level: 'Niveau {{level}}',
   goal: 'Objectif',
+  goBack: 'Revenir',
+  videoCall: 'Appel vidéo',
   join: 'Rejoindre',
   joinFailed: 'Impossible d’ouvrir le lien de visio. Vérifiez-le sur la fiche de l’élève.',
   planForToday: 'Au programme aujourd’hui',

@@ -10,11 +10,11 @@ export const dictation: typeof english = {
   example:
     '«\u00a0On a vu le passé composé. Erreurs\u00a0: prépositions. Devoirs\u00a0: page 12. La prochaine fois, le futur.\u00a0»',
   exampleLabel: 'Dites par exemple',
+  pause: 'Pause',
   keepTalking: 'Continuer',
   reviewTitle: 'Vérifiez avant d’ajouter',
   reviewSubtitle: 'Le texte s’ajoute à ce que vous avez déjà écrit.',
   insert: 'Ajouter à la note',
-  inserted: 'Ajouté à la note',
   dismissed: 'Dictée non ajoutée',
   deniedTitle: 'Le micro est désactivé',
   deniedMessage:

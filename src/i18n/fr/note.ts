@@ -1,10 +1,11 @@
 import type { note as english } from '../en/note';
 
 export const note: typeof english = {
-  draftSaved: 'Brouillon enregistré',
+  draftStatus: {
+    saved: 'Brouillon enregistré',
+    failed: 'Brouillon non enregistré',
+  },
   draftFailed: 'Impossible d’enregistrer le brouillon. Votre texte est toujours là.',
-  leaveTitle: 'Quitter sans vos dernières modifications\u00a0?',
-  leaveMessage: 'Le brouillon n’a pas pu être enregistré\u00a0: elles seraient perdues.',
   status: 'Statut du cours',
   otherNotesLabel: 'Autres notes · rien que pour vous',
   placeholders: {
@@ -17,13 +18,13 @@ export const note: typeof english = {
   fieldTooLong: 'Ce champ est limité à {{limit}} caractères. Retirez-en {{excess}} pour enregistrer.',
   noteTooLong: 'Non enregistré\u00a0: chaque champ est limité à {{limit}} caractères.',
   sameAsPlanned: 'Comme prévu',
-  plannedPlaceholder: 'Prévu\u00a0: {{plan}}',
   earlierHomework: 'Devoirs précédents · cochez ce qui est fait',
   moreTags: 'Plus…',
   newTag: 'Étiquette',
   followUp: 'Suivi',
   saved: 'Note enregistrée',
   nextNote: 'Suivante\u00a0: {{name}}',
+  unsavedTitle: 'Modifications non enregistrées',
   unsavedChanges: 'Ces modifications ne sont pas encore dans la note enregistrée.',
   discardChanges: 'Abandonner les modifications',
   changesDiscarded: 'Retour à la note enregistrée',

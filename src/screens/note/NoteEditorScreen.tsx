@@ -1,9 +1,30 @@
 import type { StaticScreenProps } from '@react-navigation/native';
-import type { ReactElement } from 'react';
-import { Screen } from '../../ui/Screen';
+import { observer } from 'mobx-react-lite';
+import { useState, type ReactElement } from 'react';
+import { findNoteEditorData } from '../../database/lessonViews';
+import { useLiveQuery } from '../../stores/useLiveQuery';
+import { useStores } from '../../stores/useStores';
+import { LessonQueryScreen } from '../briefing/LessonQueryScreen';
+import { NoteForm } from './NoteForm';
 
-// SKELETON
+const NoteEditor = observer(function NoteEditor({ lessonId }: { lessonId: string }): ReactElement {
+  const { clock } = useStores();
+  const query = useLiveQuery(findNoteEditorData, { lessonId, nowMs: clock.minuteStartMs });
+  // A failed refresh must not unmount the form, which may hold text that could not be saved as a draft.
+  const [latestReadyQuery, setLatestReadyQuery] = useState(query);
+  if (query.status === 'ready' && query.data !== latestReadyQuery.data) setLatestReadyQuery(query);
+
+  return (
+    <LessonQueryScreen
+      query={latestReadyQuery.data ? latestReadyQuery : query}
+      header={{ navigationButton: 'close' }}
+    >
+      {(data) => <NoteForm data={data} />}
+    </LessonQueryScreen>
+  );
+});
+
 export function NoteEditorScreen({ route }: StaticScreenProps<{ lessonId: string }>): ReactElement {
-  void route;
-  return <Screen header={{ navigationButton: 'close' }}>{null}</Screen>;
+  // A notification can change the parameters of the open screen, and each lesson needs its own form.
+  return <NoteEditor key={route.params.lessonId} lessonId={route.params.lessonId} />;
 }

@@ -1,0 +1,66 @@
+import Send from 'lucide-react-native/icons/send';
+import { observer } from 'mobx-react-lite';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { NoteEditorData } from '../../database/lessonViews';
+import { mergeNoteContent } from '../../domain/noteContent';
+import { Button } from '../../ui/Button';
+import { Card } from '../../ui/Card';
+import { FieldLabel } from '../../ui/FieldLabel';
+import { Screen, ScreenScrollView } from '../../ui/Screen';
+import { Column } from '../../ui/Stack';
+import { HomeworkRow } from '../briefing/HomeworkRow';
+import { DictateButton } from './dictation/DictateButton';
+import { DraftNotice, NoteHeader } from './DraftStatus';
+import { ChargedSwitch, StatusControl } from './LessonStatusFields';
+import { NOTE_FIELD_ICONS } from './noteFieldIcons';
+import { NoteFieldsCard } from './NoteFieldsCard';
+import { useNoteForm } from './useNoteForm';
+import { useSaveNote } from './useSaveNote';
+
+/** Subscribes to no form value, so that a keystroke renders its own field only. */
+export const NoteForm = observer(function NoteForm({ data }: { data: NoteEditorData }): ReactElement {
+  const { t } = useTranslation();
+  const { lesson, errorTags, pendingHomework } = data;
+  const formState = useNoteForm(data);
+  const { form, autosaver } = formState;
+  const saveAction = useSaveNote(lesson.id, formState);
+
+  return (
+    <Screen
+      footer={
+        <>
+          <DictateButton
+            errorTags={errorTags}
+            onInsert={(content) => form.reset(mergeNoteContent(form.getValues(), content))}
+          />
+          <Button
+            label={t('note.followUp')}
+            icon={Send}
+            variant="secondary"
+            shouldFill
+            onPress={() => saveAction.run('followUp')}
+          />
+        </>
+      }
+    >
+      <NoteHeader lesson={lesson} autosaver={autosaver} onSave={() => saveAction.run('close')} />
+      <ScreenScrollView keyboardDismissMode="interactive">
+        <StatusControl form={form} />
+        <NoteFieldsCard control={form.control} data={data} />
+        <ChargedSwitch control={form.control} lesson={lesson} />
+        {pendingHomework.length > 0 && (
+          <Card>
+            <Column>
+              <FieldLabel label={t('note.earlierHomework')} icon={NOTE_FIELD_ICONS.homeworkText} />
+              {pendingHomework.map((item) => (
+                <HomeworkRow key={item.lessonId} item={item} />
+              ))}
+            </Column>
+          </Card>
+        )}
+        {data.hasSavedNote && <DraftNotice formState={formState} savedValues={data.savedValues} />}
+      </ScreenScrollView>
+    </Screen>
+  );
+});

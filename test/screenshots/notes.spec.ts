@@ -1,0 +1,97 @@
+import { SAMPLE_STUDENTS } from '../../dev/scenarios/sampleStudents';
+import { captureScreens } from './captureScreens';
+
+captureScreens('briefing', {}, async ({ t, captureScreen, openRoute, pressButton }) => {
+  await openRoute('Briefing', { lessonId: 'lucia-week0' });
+  await captureScreen('briefing');
+  await pressButton(t('common.more'));
+  await captureScreen('briefing-menu');
+  await pressButton(t('common.close'));
+  const { firstWeek } = SAMPLE_STUDENTS.find(({ id }) => id === 'lucia');
+  await openRoute('Briefing', { lessonId: `lucia-week${firstWeek}` });
+  await captureScreen('briefing-first-lesson');
+  await openRoute('Briefing', { lessonId: 'deleted' });
+  await captureScreen('briefing-missing');
+});
+
+captureScreens('timer', {}, async ({ page, t, captureScreen, openRoute, pressButton }) => {
+  const advanceSeconds = (seconds) =>
+    page.evaluate((ms) => window.previewServices.clock.advanceTime(ms), seconds * 1000);
+  await openRoute('LessonTimer', { lessonId: 'lucia-week0' });
+  await page.getByRole('checkbox').first().click();
+  await advanceSeconds(14);
+  await captureScreen('timer');
+  await pressButton(t('timer.pause'));
+  await captureScreen('timer-paused');
+  await pressButton(t('timer.resume'));
+  await page.getByRole('button', { name: t('timer.pause') }).waitFor();
+  await advanceSeconds(34 * 60);
+  await captureScreen('timer-overtime');
+  await advanceSeconds(3600);
+  await captureScreen('timer-over');
+});
+
+captureScreens('note editor', {}, async ({ page, t, captureScreen, openRoute, pressButton }) => {
+  const getField = (name) => page.getByRole('textbox', { name: t(`common.noteFields.${name}`) });
+  await openRoute('NoteEditor', { lessonId: 'lucia-week0' });
+  await captureScreen('note-empty');
+  await pressButton(t('note.sameAsPlanned'));
+  await page.getByRole('checkbox').nth(0).click();
+  await page.getByRole('checkbox').nth(1).click();
+  await getField('errorsText').fill('“I have went” → “I went”');
+  await getField('homeworkText').fill('Workbook page 14');
+  await page.getByText(t('note.draftStatus.saved')).waitFor();
+  await captureScreen('note-filled');
+  await pressButton(t('note.moreTags'));
+  await pressButton(t('note.newTag'));
+  await captureScreen('note-new-tag');
+  await pressButton(t('common.cancel'));
+  await getField('planText').fill('word '.repeat(4001));
+  await page.getByText(t('note.earlierHomework')).scrollIntoViewIfNeeded();
+  await captureScreen('note-too-long');
+  await getField('planText').fill('');
+  await pressButton(t('common.save'));
+  await captureScreen('note-saved');
+
+  await openRoute('NoteEditor', { lessonId: 'lucia-week-1' });
+  await getField('homeworkText').fill('Workbook page 15');
+  await page.getByRole('button', { name: t('note.discardChanges') }).scrollIntoViewIfNeeded();
+  await captureScreen('note-unsaved-changes');
+});
+
+captureScreens('dictation', {}, async ({ page, t, captureScreen, openRoute, pressButton }) => {
+  const updateSpeech = (changes) =>
+    page.evaluate((state) => window.previewServices.speechRecognizer.updateState(state), changes);
+  const pressSheetButton = (name) => page.getByRole('dialog').getByRole('button', { name }).click();
+  await openRoute('NoteEditor', { lessonId: 'lucia-week0' });
+  await updateSpeech({ transcript: '' });
+  await pressButton(t('dictation.dictate'));
+  await captureScreen('dictation-start');
+  await pressSheetButton(t('dictation.pause'));
+  await updateSpeech({
+    transcript: 'We did the past tense. Mistakes: prepositions. Homework page 12, next time subjunctive.',
+    failure: 'interrupted',
+  });
+  await pressSheetButton(t('dictation.keepTalking'));
+  await captureScreen('dictation-interrupted');
+  await pressSheetButton(t('common.done'));
+  await captureScreen('dictation-review');
+  await pressSheetButton(t('dictation.insert'));
+  await page.evaluate(() => window.previewServices.permissions.setStatus('microphone', 'blocked'));
+  await pressButton(t('dictation.dictate'));
+  await captureScreen('dictation-denied');
+});
+
+captureScreens('error tags', {}, async ({ page, t, captureScreen, openRoute, pressButton }) => {
+  await openRoute('ErrorTags');
+  await pressButton(t('errorTags.newTag'));
+  await page.getByRole('textbox').fill(t('common.errorTags.articles'));
+  await pressButton(t('common.save'));
+  await captureScreen('error-tags-duplicate');
+  await page.getByRole('textbox').fill('Phrasal verbs');
+  await pressButton(t('common.save'));
+  await page.getByText(t('errorTags.added')).waitFor();
+  await captureScreen('error-tags');
+  await pressButton('Phrasal verbs');
+  await captureScreen('error-tags-menu');
+});
