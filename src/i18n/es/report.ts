@@ -1,3 +1,35 @@
 import type { report as english } from '../en/report';
 
-export const report: typeof english = {};
+export const report: typeof english = {
+  title: 'Informe',
+  period: 'Periodo',
+  from: 'Desde',
+  to: 'Hasta',
+  pastMonths_one: 'Último mes',
+  pastMonths_other: 'Últimos {{count}} meses',
+  allLessons: 'Todas las clases',
+  showAllLessons: 'Ver todas las clases',
+  emptyRangeTitle: 'No hay clases en este periodo',
+  emptyRangeMessage: 'Elige otras fechas para crear el informe.',
+  noLessonsTitle: 'Aún no hay nada que contar',
+  noLessonsMessage: 'Escribe una nota tras la primera clase y el informe aparecerá aquí.',
+  pdfListsAllTopics: 'El PDF incluye los temas de las {{lessonCount}} clases.',
+  shareImage: 'Enviar imagen',
+  sharePdf: 'Enviar PDF',
+  pdfFailed: 'No se pudo compartir el PDF. Inténtalo de nuevo.',
+  imageFailed: 'No se pudo compartir la imagen. Inténtalo de nuevo o envía el PDF.',
+  document: {
+    title: 'Informe de progreso',
+    lessons_one: 'clase',
+    lessons_other: 'clases',
+    practiceTime: 'de práctica',
+    homeworkRatio: '{{done}} de {{total}}',
+    homeworkDone: 'deberes hechos',
+    improved: 'Lo que ha mejorado',
+    improvedCaption: 'Clases con este error, antes y ahora',
+    practice: 'Para seguir practicando',
+    practiceCaption: 'Clases en las que apareció',
+    topics: 'Lo que vimos',
+    nextStep: 'Próximo paso',
+  },
+};

@@ -1,3 +1,16 @@
 import type { statement as english } from '../en/statement';
 
-export const statement: typeof english = {};
+export const statement: typeof english = {
+  title: 'Estado de cuenta',
+  date: 'Fecha',
+  description: 'Concepto',
+  amount: 'Importe',
+  lesson: 'Clase',
+  cancelledLesson: 'Clase cancelada',
+  missedLesson: 'Clase no asistida',
+  package_one: 'Bono de {{count}} clase',
+  package_other: 'Bono de {{count}} clases',
+  total: 'Total pendiente',
+  closing: 'Gracias por aprender conmigo. Si ya has pagado, no tienes que hacer nada.',
+  nothingOwed: 'No tiene ningún importe pendiente.',
+};

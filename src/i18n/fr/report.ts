@@ -1,3 +1,35 @@
 import type { report as english } from '../en/report';
 
-export const report: typeof english = {};
+export const report: typeof english = {
+  title: 'Bilan',
+  period: 'Période',
+  from: 'Du',
+  to: 'Au',
+  pastMonths_one: 'Dernier mois',
+  pastMonths_other: '{{count}} derniers mois',
+  allLessons: 'Tous les cours',
+  showAllLessons: 'Voir tous les cours',
+  emptyRangeTitle: 'Aucun cours sur cette période',
+  emptyRangeMessage: 'Choisissez d’autres dates pour créer un bilan.',
+  noLessonsTitle: 'Pas encore de bilan',
+  noLessonsMessage: 'Rédigez une note après votre premier cours, et le bilan apparaîtra ici.',
+  pdfListsAllTopics: 'Le PDF reprend les sujets des {{lessonCount}} cours.',
+  shareImage: 'Envoyer l’image',
+  sharePdf: 'Envoyer le PDF',
+  pdfFailed: 'Impossible de partager le PDF. Réessayez.',
+  imageFailed: 'Impossible de partager l’image. Réessayez ou envoyez le PDF.',
+  document: {
+    title: 'Bilan de progression',
+    lessons_one: 'cours',
+    lessons_other: 'cours',
+    practiceTime: 'de pratique',
+    homeworkRatio: '{{done}} sur {{total}}',
+    homeworkDone: 'devoirs faits',
+    improved: 'Ce qui a progressé',
+    improvedCaption: 'Cours avec cette erreur, avant et maintenant',
+    practice: 'À travailler encore',
+    practiceCaption: 'Cours où ce point est revenu',
+    topics: 'Ce que nous avons vu',
+    nextStep: 'Prochaine étape',
+  },
+};

@@ -1,3 +1,102 @@
 import type { studentImport as english } from '../en/studentImport';
 
-export const studentImport: typeof english = {};
+export const studentImport: typeof english = {
+  title: 'Importer des élèves',
+  introTitle: 'Reprenez votre liste',
+  introMessage: 'Choisissez un fichier Excel (.xlsx) ou CSV. Vous vérifierez chaque ligne avant tout ajout.',
+  exampleTitle: 'À quoi ressemble le fichier',
+  columns: {
+    name: 'Nom',
+    price: 'Prix',
+    commission: 'Commission',
+    language: 'Langue',
+  },
+  exampleHint:
+    'Seul le nom est obligatoire. L’ordre des colonnes est libre, et vous pouvez ajouter Devise et Plateforme.',
+  limitsHint: 'Jusqu’à {{rowCount}} lignes et {{megabytes}} Mo.',
+  chooseFile: 'Choisir un fichier',
+  chooseAnotherFile: 'Choisir un autre fichier',
+  reading: 'Lecture du fichier…',
+  openFailed: 'Impossible d’ouvrir le fichier. Réessayez.',
+  refusedTitle: 'Impossible d’importer ce fichier',
+  fileProblems: {
+    fileTooLarge:
+      'Il dépasse {{megabytes}} Mo. Copiez uniquement votre liste d’élèves dans un nouveau fichier.',
+    contentsTooLarge:
+      'Une fois ouvert, il dépasse {{megabytes}} Mo. Copiez uniquement votre liste d’élèves dans un nouveau fichier.',
+    tooManyRows:
+      'Il compte plus de {{rowCount}} lignes. Scindez-le ou copiez uniquement votre liste d’élèves dans un nouveau fichier.',
+    unreadable:
+      'Il est endommagé, protégé par un mot de passe ou dans un autre format. Enregistrez-le au format Excel (.xlsx) ou CSV.',
+    noNameColumn:
+      'Il n’a pas de colonne de noms. Saisissez «\u00a0Nom\u00a0» dans la cellule au-dessus des noms de vos élèves.',
+    noRows: 'Il ne contient pas d’élèves. Ajoutez une ligne par élève sous les titres des colonnes.',
+    unbalancedQuote:
+      'La ligne {{rowNumber}} contient un guillemet isolé. Supprimez-le et enregistrez à nouveau le fichier.',
+    repeatedColumn: 'Deux colonnes ont le même sens\u00a0: {{headers}}. Renommez-en une ou supprimez-la.',
+  },
+  sheet: 'Feuille\u00a0: {{sheetName}}',
+  ignoredColumns: 'Non importé\u00a0: {{headers}}',
+  rowGroups: 'Lignes',
+  groups: {
+    new: 'À ajouter',
+    duplicate: 'Doublons',
+    invalid: 'À corriger',
+  },
+  groupHints: {
+    new: 'Vérifiez que chaque prix et chaque commission ont été bien lus.',
+    duplicate: 'Ces lignes sont ignorées et ne modifient aucune fiche.',
+    invalid:
+      'Ces lignes sont ignorées. Corrigez-les et réimportez le fichier\u00a0: personne n’est ajouté deux fois.',
+  },
+  row: 'Ligne {{rowNumber}}',
+  noPrice: 'Sans prix',
+  commission: '{{percent}} de commission',
+  willBeArchived: 'Archive',
+  alreadyAdded: 'Déjà dans votre carnet',
+  repeatsRow: 'Même nom qu’à la ligne {{rowNumber}}',
+  rowProblems: {
+    missingName: 'Le nom est vide.',
+    invalidName: 'Cela ne ressemble pas à un nom.',
+    garbledName: 'Les accents sont illisibles. Enregistrez le fichier au format Excel (.xlsx).',
+    nameTooLong: 'Le nom dépasse {{maxLength}} caractères.',
+    extraCells: '«\u00a0{{text}}\u00a0» n’a pas de colonne. Cherchez une virgule en trop.',
+    invalidPrice: '«\u00a0{{text}}\u00a0» n’est pas un prix. Utilisez un nombre comme 22,50.',
+    ambiguousPrice:
+      '«\u00a0{{text}}\u00a0» peut se lire en milliers ou en décimales. Écrivez par exemple 1500 ou 1,50.',
+    unknownCurrency:
+      'La devise de «\u00a0{{text}}\u00a0» n’est pas claire. Utilisez un code comme EUR ou USD.',
+    conflictingCurrency: '«\u00a0{{text}}\u00a0» ne correspond pas à la colonne de devise.',
+    invalidCommission: '«\u00a0{{text}}\u00a0» n’est pas une commission entre 0 et 100\u00a0%.',
+    unknownLanguage:
+      '«\u00a0{{text}}\u00a0» n’est ni l’anglais, ni l’espagnol, ni le français. Modifiez ou videz la cellule.',
+  },
+  limitTitle_one: 'Il reste {{count}} place active',
+  limitTitle_other: 'Il reste {{count}} places actives',
+  limitReachedTitle: 'Plus de place active',
+  limitMessage:
+    'La version gratuite permet de suivre {{limit}} élèves à la fois. Cochez vos élèves du moment.',
+  limitReachedMessage:
+    'La version gratuite permet de suivre {{limit}} élèves à la fois. Les fiches archivées ne comptent pas.',
+  unlock: 'Lever la limite',
+  selectionFull: 'Décochez d’abord quelqu’un, ou levez la limite.',
+  archiveRest: 'Archiver les autres',
+  archiveRestCount_one: '{{count}} élève au-delà de la limite',
+  archiveRestCount_other: '{{count}} élèves au-delà de la limite',
+  import_one: 'Importer {{count}} élève',
+  import_other: 'Importer {{count}} élèves',
+  nothingSelected: 'Personne à importer',
+  importing: 'Ajout des élèves…',
+  importFailed: 'L’import n’a pas abouti et personne n’a été ajouté. Réessayez.',
+  resultTitle_one: 'Vous avez importé {{count}} élève',
+  resultTitle_other: 'Vous avez importé {{count}} élèves',
+  resultMessage: 'Les événements du calendrier au nom de vos élèves en cours s’associent tout seuls.',
+  result: {
+    activeCount: 'En cours',
+    archivedCount: 'Dans les archives',
+    overLimitCount: 'Sans ajout\u00a0: limite gratuite dépassée',
+    deselectedCount: 'Sans ajout\u00a0: lignes décochées',
+    duplicateCount: 'Sans ajout\u00a0: doublons',
+    invalidCount: 'Sans ajout\u00a0: lignes à corriger',
+  },
+};
