@@ -1,6 +1,6 @@
-import { asc, between, count, desc, eq, sql, type SQL } from 'drizzle-orm';
+import { and, asc, between, count, desc, eq, gt, gte, inArray, sql, type SQL } from 'drizzle-orm';
 import type { LessonStatus } from '../domain/lessonStatus';
-import type { DateRange, LocalDate } from '../domain/localDate';
+import { DAY_MS, type DateRange, type LocalDate } from '../domain/localDate';
 import type { TeachingPlatform } from '../domain/platform';
 import type { DatabaseHandle } from './Database';
 import { matchEffectivePrice } from './effectivePrice';
@@ -69,6 +69,47 @@ export function listLessonsInRange(handle: DatabaseHandle, range: DateRange): Pr
   });
 }
 
+const IS_TAKING_PLACE = inArray(lessons.status, ['scheduled', 'held']);
+
+/** The date of each lesson in `range`, other than cancellations and no-shows. */
+export async function listLessonDates(handle: DatabaseHandle, range: DateRange): Promise<LocalDate[]> {
+  const rows = await handle
+    .select({ localDate: lessons.localDate })
+    .from(lessons)
+    .where(and(between(lessons.localDate, range.startDate, range.endDate), IS_TAKING_PLACE));
+  return rows.map(({ localDate }) => localDate);
+}
+
+/** The first lesson that starts at or after `fromTimeMs`, other than a cancellation or a no-show. */
+export async function findNextLesson(
+  handle: DatabaseHandle,
+  { fromTimeMs }: { fromTimeMs: number },
+): Promise<LessonSummary | null> {
+  const condition = and(gte(lessons.startTimeMs, fromTimeMs), IS_TAKING_PLACE);
+  const [lesson] = await selectLessonSummaries(handle, { condition, limit: 1 });
+  return lesson ?? null;
+}
+
+/** The lower bound on the start time lets SQLite use an index. */
+export function matchLessonsInProgress(nowMs: number): SQL | undefined {
+  return and(
+    between(lessons.startTimeMs, nowMs - DAY_MS, nowMs),
+    gt(lessons.endTimeMs, nowMs),
+    IS_TAKING_PLACE,
+  );
+}
+
+export async function findCurrentLesson(
+  handle: DatabaseHandle,
+  { nowMs }: { nowMs: number },
+): Promise<LessonSummary | null> {
+  const [lesson] = await selectLessonSummaries(handle, {
+    condition: matchLessonsInProgress(nowMs),
+    limit: 1,
+  });
+  return lesson ?? null;
+}
+
 // The literals must equal those of the lessons_needing_note index. SQLite ignores a partial index for bound values.
 function matchLessonsNeedingNote(nowMs: number): SQL {
   return sql`${lessons.isNoteResolved} = 0 and ${lessons.status} in ('scheduled', 'held') and ${lessons.endTimeMs} <= ${nowMs}`;
@@ -86,14 +127,39 @@ export function listLessonsNeedingNote(
   });
 }
 
-export async function countLessonsNeedingNote(
+export interface NoteBacklogCounts {
+  lessonCount: number;
+  /** Those of the lessons that are still scheduled. */
+  unconfirmedCount: number;
+}
+
+export async function getNoteBacklogCounts(
   handle: DatabaseHandle,
   { nowMs }: { nowMs: number },
-): Promise<number> {
+): Promise<NoteBacklogCounts> {
   const row = await handle
-    .select({ lessonCount: count() })
+    .select({ lessonCount: count(), unconfirmedCount: sql<number>`total(${lessons.status} = 'scheduled')` })
     .from(lessons)
     .where(matchLessonsNeedingNote(nowMs))
     .get();
-  return row?.lessonCount ?? 0;
+  return row ?? { lessonCount: 0, unconfirmedCount: 0 };
+}
+
+export async function countLessonsNeedingNote(
+  handle: DatabaseHandle,
+  parameters: { nowMs: number },
+): Promise<number> {
+  return (await getNoteBacklogCounts(handle, parameters)).lessonCount;
+}
+
+/** The lessons that need a note and are still scheduled. */
+export async function listUnconfirmedBacklogIds(
+  handle: DatabaseHandle,
+  { nowMs }: { nowMs: number },
+): Promise<string[]> {
+  const rows = await handle
+    .select({ id: lessons.id })
+    .from(lessons)
+    .where(and(matchLessonsNeedingNote(nowMs), eq(lessons.status, 'scheduled')));
+  return rows.map(({ id }) => id);
 }

@@ -1,21 +1,33 @@
-import { eq } from 'drizzle-orm';
-import { toLocalDate, type LocalDate } from '../domain/localDate';
+import { eq, or } from 'drizzle-orm';
+import { addLocalDays, toLocalDate, toTimeMs, type LocalDate } from '../domain/localDate';
 import type { DatabaseHandle } from './Database';
+import { hasStudents } from './hasStudents';
 import {
-  countLessonsNeedingNote,
+  findNextLesson,
+  getNoteBacklogCounts,
+  listLessonDates,
   listLessonsNeedingNote,
+  matchLessonsInProgress,
   selectLessonSummaries,
   type LessonSummary,
+  type NoteBacklogCounts,
 } from './lessonSummaries';
+import { addAgendaDetails, type AgendaLesson } from './schedule';
+import type { UnmatchedEvent } from './schema/calendar';
 import { lessons } from './schema/lessons';
+import { listUnmatchedEvents } from './unmatchedEvents';
 
 export interface TodayData {
   nowMs: number;
   todayDate: LocalDate;
-  /** Today's lessons in start order, with any lesson of yesterday that is still in progress. */
-  lessons: LessonSummary[];
+  /** Today's lessons, with any lesson of yesterday that is still in progress. */
+  lessons: AgendaLesson[];
+  unmatchedEvents: UnmatchedEvent[];
+  /** The most recent ones, of any date. */
   lessonsNeedingNote: LessonSummary[];
-  needingNoteCount: number;
+  noteBacklog: NoteBacklogCounts;
+  firstLessonAfterToday: LessonSummary | null;
+  tomorrowLessonCount: number;
   hasStudents: boolean;
 }
 
@@ -24,12 +36,21 @@ export async function getTodayData(
   { nowMs, needingNoteLimit }: { nowMs: number; needingNoteLimit: number },
 ): Promise<TodayData> {
   const todayDate = toLocalDate(nowMs);
+  const tomorrowDate = addLocalDays(todayDate, 1);
+  const todayLessons = await selectLessonSummaries(handle, {
+    condition: or(eq(lessons.localDate, todayDate), matchLessonsInProgress(nowMs)),
+  });
+
   return {
     nowMs,
     todayDate,
-    lessons: await selectLessonSummaries(handle, { condition: eq(lessons.localDate, todayDate) }),
+    lessons: await addAgendaDetails(handle, { lessons: todayLessons, nowMs }),
+    unmatchedEvents: await listUnmatchedEvents(handle, { startDate: todayDate, endDate: todayDate }),
     lessonsNeedingNote: await listLessonsNeedingNote(handle, { nowMs, limit: needingNoteLimit }),
-    needingNoteCount: await countLessonsNeedingNote(handle, { nowMs }),
-    hasStudents: true,
+    noteBacklog: await getNoteBacklogCounts(handle, { nowMs }),
+    firstLessonAfterToday: await findNextLesson(handle, { fromTimeMs: toTimeMs(tomorrowDate) }),
+    tomorrowLessonCount: (await listLessonDates(handle, { startDate: tomorrowDate, endDate: tomorrowDate }))
+      .length,
+    hasStudents: await hasStudents(handle),
   };
 }

@@ -21,6 +21,12 @@ export const notifications = {
   renewalBody: 'The package is nearly or fully used. Offer the next one.',
   reopenTitle: 'Keep your reminders coming',
   reopenBody: 'Open Lesson Notes to set up reminders for your next lessons.',
+  missing: {
+    lesson: 'That lesson is no longer on your schedule.',
+    student: 'That student is no longer in your notebook.',
+    nextLesson: 'You have no upcoming lessons.',
+    note: 'No lesson needs a note right now.',
+  },
   offTitle: 'Notifications are off',
   offMessage: 'You won’t get lesson reminders, note prompts or summaries.',
   turnOn: 'Turn on',

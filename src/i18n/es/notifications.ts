@@ -23,6 +23,12 @@ export const notifications: typeof english = {
   renewalBody: 'Su bono se ha agotado o está a punto. Ofrécele el siguiente.',
   reopenTitle: 'Sigue recibiendo tus recordatorios',
   reopenBody: 'Abre Lesson Notes para programar los de tus próximas clases.',
+  missing: {
+    lesson: 'Esa clase ya no está en tu agenda.',
+    student: 'Esa persona ya no está en tu cuaderno.',
+    nextLesson: 'No tienes próximas clases.',
+    note: 'Ahora mismo no falta ninguna nota.',
+  },
   offTitle: 'Notificaciones desactivadas',
   offMessage: 'No recibirás recordatorios de clase, avisos de nota ni resúmenes.',
   turnOn: 'Activar',

@@ -23,6 +23,12 @@ export const notifications: typeof english = {
   renewalBody: 'Son forfait est épuisé ou presque. Proposez-lui le suivant.',
   reopenTitle: 'Continuez à recevoir vos rappels',
   reopenBody: 'Ouvrez Lesson Notes pour programmer ceux de vos prochains cours.',
+  missing: {
+    lesson: 'Ce cours n’est plus dans votre planning.',
+    student: 'Cette personne n’est plus dans votre carnet.',
+    nextLesson: 'Vous n’avez aucun cours à venir.',
+    note: 'Aucune note à écrire pour le moment.',
+  },
   offTitle: 'Notifications désactivées',
   offMessage: 'Vous ne recevrez ni rappels de cours, ni rappels de note, ni résumés.',
   turnOn: 'Activer',

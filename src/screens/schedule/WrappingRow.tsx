@@ -12,22 +12,15 @@ interface WrappingRowProps {
 
 export function WrappingRow({ minContentWidth, actions, children }: WrappingRowProps): ReactElement {
   return (
-    <View style={styles.row}>
+    <Row gap="xs" shouldWrap style={styles.row}>
       <View style={[styles.content, { flexBasis: minContentWidth }]}>{children}</View>
       <Row style={styles.actions}>{actions}</Row>
-    </View>
+    </Row>
   );
 }
 
 const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'flex-end',
-    columnGap: spacing.xs,
-  },
+  row: { justifyContent: 'flex-end', rowGap: 0 },
   content: { flexGrow: 1, flexShrink: 1 },
-  // The negative margin absorbs the content's bottom padding on a second line, and cancels out on the first.
-  actions: { marginTop: -spacing.md, paddingTop: spacing.md, paddingBottom: 0 },
+  actions: { paddingVertical: spacing.sm },
 });

@@ -13,24 +13,29 @@ import { LightStatusBar } from '../../ui/LightStatusBar';
 import { Screen, useScreenContentStyle } from '../../ui/Screen';
 import { spacing } from '../../ui/theme/tokens';
 import { useTheme } from '../../ui/theme/useTheme';
+import { useRefreshControlProps } from '../schedule/useRefreshControlProps';
 
 /** How far the cover extends below the header, behind a raised first card. */
-export const COVER_OVERLAP = 48;
+const COVER_OVERLAP = 48;
 /** The header's height below the status bar at the default text size, used until it is measured. */
 const DEFAULT_HEADER_HEIGHT = 136;
 
 interface TodayFrameProps {
   header: ReactNode;
-  isRefreshing: boolean;
-  onRefresh: () => unknown;
   children: ReactNode;
 }
 
+/** Moves content that does not start with a card below the cover. */
+export function CoverSpacer(): ReactElement {
+  return <View style={styles.coverSpacer} />;
+}
+
 /** The cover scrolls with the content and stretches on a pull. The status bar keeps a dark ground throughout. */
-export function TodayFrame({ header, isRefreshing, onRefresh, children }: TodayFrameProps): ReactElement {
+export function TodayFrame({ header, children }: TodayFrameProps): ReactElement {
   const { colors, isDark } = useTheme();
   const insets = useSafeAreaInsets();
   const contentStyle = useScreenContentStyle();
+  const refreshControlProps = useRefreshControlProps();
   const isDrawerOpen = useDrawerStatus() === 'open';
   const [headerHeight, setHeaderHeight] = useState(insets.top + DEFAULT_HEADER_HEIGHT);
   const coverHeight = headerHeight + COVER_OVERLAP;
@@ -65,14 +70,7 @@ export function TodayFrame({ header, isRefreshing, onRefresh, children }: TodayF
         scrollEventThrottle={16}
         contentContainerStyle={styles.scrollContent}
         refreshControl={
-          <RefreshControl
-            refreshing={isRefreshing}
-            onRefresh={onRefresh}
-            tintColor="#FFFFFF"
-            colors={[colors.accent]}
-            progressBackgroundColor={colors.surface}
-            progressViewOffset={insets.top}
-          />
+          <RefreshControl {...refreshControlProps} tintColor="#FFFFFF" progressViewOffset={insets.top} />
         }
       >
         <View onLayout={(event) => setHeaderHeight(event.nativeEvent.layout.height)}>{header}</View>
@@ -92,6 +90,7 @@ export function TodayFrame({ header, isRefreshing, onRefresh, children }: TodayF
 const styles = StyleSheet.create({
   topLayer: { position: 'absolute', top: 0, left: 0, right: 0, pointerEvents: 'none' },
   cover: { overflow: 'hidden', transformOrigin: 'top' },
+  coverSpacer: { height: COVER_OVERLAP },
   scrollContent: { flexGrow: 1 },
   body: { paddingTop: 0, gap: spacing.sm },
 });

@@ -25,9 +25,11 @@ export function TodayHeader({ todayDate, data }: TodayHeaderProps): ReactElement
   const navigation = useNavigation();
   const { formatDate, formatTime } = useFormatters();
 
-  function describeDay({ lessons, nowMs }: TodayData): string {
+  function describeDay({ lessons, unmatchedEvents, nowMs }: TodayData): string {
     const endTimesMs = lessons.filter(isTakingPlace).map((lesson) => lesson.endTimeMs);
     const count = endTimesMs.length;
+    if (count === 0 && unmatchedEvents.length > 0)
+      return t('today.eventsToLink', { count: unmatchedEvents.length });
     if (count === 0) return t('today.freeDay');
     const lastEndTimeMs = Math.max(...endTimesMs);
     return lastEndTimeMs > nowMs

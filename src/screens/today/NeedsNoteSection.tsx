@@ -1,0 +1,68 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { listUnconfirmedBacklogIds, type LessonSummary } from '../../database/lessonSummaries';
+import type { TodayData } from '../../database/today';
+import { useAsyncAction } from '../../stores/useAsyncAction';
+import { useFormatters } from '../../stores/useFormatters';
+import { useStores } from '../../stores/useStores';
+import { Avatar } from '../../ui/Avatar';
+import { Badge } from '../../ui/Badge';
+import { Button } from '../../ui/Button';
+import { ListCard } from '../../ui/Card';
+import { ListRow } from '../../ui/ListRow';
+import { SectionHeading } from '../../ui/SectionHeading';
+import { useConfirmLessons } from '../lessonActions/useConfirmLessons';
+import { ConfirmAllButton } from '../schedule/ConfirmAllButton';
+import { LessonRowActions } from '../schedule/LessonRowActions';
+import { WrappingRow } from '../schedule/WrappingRow';
+
+const MIN_CONTENT_WIDTH = 165;
+
+interface NeedsNoteSectionProps {
+  data: TodayData;
+  onShowMore: () => void;
+  onOpenMenu: (lesson: LessonSummary) => void;
+}
+
+export function NeedsNoteSection({ data, onShowMore, onOpenMenu }: NeedsNoteSectionProps): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { formatRelativeDate, formatTime } = useFormatters();
+  const { database } = useStores();
+  const { confirmAll } = useConfirmLessons();
+  const { lessonsNeedingNote, noteBacklog, todayDate, nowMs } = data;
+  const hiddenCount = noteBacklog.lessonCount - lessonsNeedingNote.length;
+  const confirmBacklog = useAsyncAction(async () =>
+    confirmAll(await database.read((handle) => listUnconfirmedBacklogIds(handle, { nowMs }))),
+  );
+
+  return (
+    <>
+      <SectionHeading
+        title={t('today.needsNote')}
+        detail={<Badge label={String(noteBacklog.lessonCount)} tone="warning" />}
+        action={noteBacklog.unconfirmedCount > 0 && <ConfirmAllButton onPress={confirmBacklog.run} />}
+      />
+      <ListCard>
+        {lessonsNeedingNote.map((lesson) => (
+          <WrappingRow
+            key={lesson.id}
+            minContentWidth={MIN_CONTENT_WIDTH}
+            actions={<LessonRowActions lesson={lesson} nowMs={nowMs} onOpenMenu={onOpenMenu} />}
+          >
+            <ListRow
+              title={lesson.studentName}
+              subtitle={`${formatRelativeDate(lesson.localDate, todayDate)}, ${formatTime(lesson.startTimeMs)}`}
+              leading={<Avatar student={{ id: lesson.studentId, name: lesson.studentName }} />}
+              onPress={() => navigation.navigate('Briefing', { lessonId: lesson.id })}
+            />
+          </WrappingRow>
+        ))}
+        {hiddenCount > 0 && (
+          <Button label={t('today.showMore', { count: hiddenCount })} variant="plain" onPress={onShowMore} />
+        )}
+      </ListCard>
+    </>
+  );
+}
