@@ -6,6 +6,8 @@ export interface PlannedNotification {
   id: string;
   kind: NotificationKind;
   triggerTimeMs: number;
+  /** iOS stores a trigger as a wall-clock time, so a change of offset must schedule it again. */
+  timeZoneOffsetMinutes: number;
   title: string;
   body: string;
   /** The deep link that a press opens. */
@@ -13,27 +15,42 @@ export interface PlannedNotification {
   hasMarkHeldAction: boolean;
 }
 
-export interface NotificationDiff {
+interface DiffInput {
+  pendingNotifications: PlannedNotification[];
+  displayedNotifications: PlannedNotification[];
+  plannedNotifications: PlannedNotification[];
+  /** The notifications whose time has passed and that still apply. */
+  elapsedIds: string[];
+  nowMs: number;
+}
+
+interface NotificationDiff {
   idsToCancel: string[];
+  idsToDismiss: string[];
+  /** Includes changed notifications, because scheduling replaces the pending one with the same id. */
   notificationsToSchedule: PlannedNotification[];
 }
 
-const COMPARED_FIELDS = ['id', 'triggerTimeMs', 'title', 'body', 'url', 'hasMarkHeldAction'] as const;
-
-function isSameNotification(first: PlannedNotification, second: PlannedNotification): boolean {
-  return COMPARED_FIELDS.every((field) => first[field] === second[field]);
+function isUnchanged(planned: PlannedNotification, pending: PlannedNotification | undefined): boolean {
+  const fields = Object.keys(planned) as (keyof PlannedNotification)[];
+  return fields.every((field) => planned[field] === pending?.[field]);
 }
 
-/** A changed notification is only scheduled again, because that replaces the pending one with its id. */
-export function diffNotifications(
-  pendingNotifications: PlannedNotification[],
-  plannedNotifications: PlannedNotification[],
-): NotificationDiff {
+export function diffNotifications(input: DiffInput): NotificationDiff {
+  const { pendingNotifications, displayedNotifications, plannedNotifications, elapsedIds, nowMs } = input;
+  const pendingById = new Map(pendingNotifications.map((pending) => [pending.id, pending]));
   const plannedIds = new Set(plannedNotifications.map(({ id }) => id));
+  // An inexact Android alarm stays pending after its time, and must still be delivered.
+  const isOverdue = ({ id, triggerTimeMs }: PlannedNotification): boolean =>
+    triggerTimeMs <= nowMs && elapsedIds.includes(id);
+
   return {
-    idsToCancel: pendingNotifications.map(({ id }) => id).filter((id) => !plannedIds.has(id)),
+    idsToCancel: pendingNotifications
+      .filter((pending) => !plannedIds.has(pending.id) && !isOverdue(pending))
+      .map(({ id }) => id),
+    idsToDismiss: displayedNotifications.map(({ id }) => id).filter((id) => !elapsedIds.includes(id)),
     notificationsToSchedule: plannedNotifications.filter(
-      (planned) => !pendingNotifications.some((pending) => isSameNotification(pending, planned)),
+      (planned) => !isUnchanged(planned, pendingById.get(planned.id)),
     ),
   };
 }
