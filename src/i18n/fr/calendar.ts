@@ -1,3 +1,59 @@
 import type { calendar as english } from '../en/calendar';
 
-export const calendar: typeof english = {};
+export const calendar: typeof english = {
+  settingsTitle: 'Calendrier',
+  calendarsHeading: 'Calendriers à lire',
+  hiddenCalendar: 'Masqué dans votre app de calendrier, il ne peut pas être lu',
+  noCalendarsTitle: 'Aucun calendrier sur ce téléphone',
+  noCalendarsMessage: 'Ajoutez votre compte de calendrier dans les réglages du téléphone, puis revenez ici.',
+  accessOffTitle: 'Accès au calendrier désactivé',
+  accessOffMessage:
+    'Autorisez-le pour que vos réservations apparaissent toutes seules. Votre calendrier ne quitte jamais ce téléphone.',
+  allowAccess: 'Autoriser l’accès',
+  readFailedTitle: 'Impossible de lire votre calendrier',
+  historyHeading: 'Historique',
+  trackingStartDate: 'Suivre les cours depuis le',
+  trackingStartHint:
+    'Choisissez une date antérieure pour récupérer des cours passés. Une date ultérieure n’en supprime aucun.',
+  rulesTitle: 'Événements associés et ignorés',
+  rulesSubtitle: 'Revoir ou annuler vos choix',
+  noRulesTitle: 'Rien à revoir',
+  noRulesMessage: 'Quand vous associez ou ignorez un événement, vous pouvez revenir sur ce choix ici.',
+  ruleScopes: {
+    series: 'Toute la série',
+    title: 'Toujours pour ce titre',
+  },
+  removeRule: 'Annuler le choix pour {{title}}',
+  ruleRemoved: 'Choix supprimé',
+  linkTitle: 'Associer à un élève',
+  changeStudent: 'Changer d’élève',
+  untitledEvent: 'Événement sans titre',
+  scope: 'S’applique à',
+  scopes: {
+    occurrence: 'Cet événement',
+    series: 'Sa série',
+    title: 'Ce titre',
+  },
+  scopeHints: {
+    occurrence: 'Les autres événements ne changent pas.',
+    series: 'Toutes les répétitions de cet événement, sauf les cours déjà enregistrés.',
+    title: 'Toujours pour ce titre. À éviter si plusieurs élèves réservent sous le même titre.',
+  },
+  searchPlaceholder: 'Chercher ou saisir un nom',
+  likelyStudents: 'Suggestions',
+  otherStudents: 'Autres élèves',
+  allStudents: 'Vos élèves',
+  currentStudent: 'Association actuelle',
+  createStudent: 'Ajouter «\u00a0{{name}}\u00a0»',
+  createStudentSubtitle: 'Crée sa fiche et associe l’événement',
+  ignore: 'Ignorer',
+  notALesson: 'Ce n’est pas un cours',
+  linkedTo: 'Associé à {{name}}',
+  ignored: 'Ignoré',
+  eventIgnored: 'Événement ignoré',
+  removeLessonTitle: 'Supprimer ce cours\u00a0?',
+  removeLessonMessage:
+    'Sa note, son statut et son paiement seront aussi supprimés. L’événement reste dans votre calendrier.',
+  eventMissingTitle: 'Plus rien à associer',
+  eventMissingMessage: 'Cet événement est déjà associé ou n’est plus dans votre calendrier.',
+};

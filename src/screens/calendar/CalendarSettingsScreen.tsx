@@ -1,7 +1,71 @@
+import { useNavigation } from '@react-navigation/native';
+import Link from 'lucide-react-native/icons/link';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
-import { Screen } from '../../ui/Screen';
+import { useTranslation } from 'react-i18next';
+import { addLocalDays, type LocalDate } from '../../domain/localDate';
+import { useAsyncAction } from '../../stores/useAsyncAction';
+import { useStores } from '../../stores/useStores';
+import { Banner } from '../../ui/Banner';
+import { Card, ListCard } from '../../ui/Card';
+import { DateField } from '../../ui/form/DateTimeFields';
+import { IconTile } from '../../ui/IconTile';
+import { ListRow } from '../../ui/ListRow';
+import { Screen, ScreenScrollView } from '../../ui/Screen';
+import { SectionHeading } from '../../ui/SectionHeading';
+import { CalendarPermissionBanner } from './CalendarPermissionBanner';
+import { CalendarSelectionList } from './CalendarSelectionList';
 
-// SKELETON
-export function CalendarSettingsScreen(): ReactElement {
-  return <Screen header={{ navigationButton: 'back' }}>{null}</Screen>;
-}
+const MAX_HISTORY_DAY_COUNT = 20 * 365;
+
+export const CalendarSettingsScreen = observer(function CalendarSettingsScreen(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { calendar, clock, permissions, settings } = useStores();
+  const saveStartDate = useAsyncAction((trackingStartDate: LocalDate) =>
+    settings.updateSettings({ trackingStartDate }),
+  );
+
+  return (
+    <Screen header={{ title: t('calendar.settingsTitle') }}>
+      <ScreenScrollView>
+        <CalendarPermissionBanner message={t('calendar.accessOffMessage')} />
+        {calendar.hasSyncFailed && (
+          <Banner
+            icon={TriangleAlert}
+            title={t('calendar.readFailedTitle')}
+            message={t('common.loadFailedMessage')}
+            action={{ label: t('common.retry'), onPress: () => calendar.syncCalendar() }}
+          />
+        )}
+        {permissions.statuses.calendar === 'granted' && (
+          <>
+            <SectionHeading title={t('calendar.calendarsHeading')} />
+            <CalendarSelectionList />
+          </>
+        )}
+        <SectionHeading title={t('calendar.historyHeading')} />
+        <Card>
+          <DateField
+            label={t('calendar.trackingStartDate')}
+            hint={t('calendar.trackingStartHint')}
+            value={settings.values.trackingStartDate}
+            minimumDate={addLocalDays(clock.todayDate, -MAX_HISTORY_DAY_COUNT)}
+            maximumDate={clock.todayDate}
+            onChange={saveStartDate.run}
+          />
+        </Card>
+        <ListCard>
+          <ListRow
+            title={t('calendar.rulesTitle')}
+            subtitle={t('calendar.rulesSubtitle')}
+            leading={<IconTile icon={Link} />}
+            hasChevron
+            onPress={() => navigation.navigate('EventRules')}
+          />
+        </ListCard>
+      </ScreenScrollView>
+    </Screen>
+  );
+});
