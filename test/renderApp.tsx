@@ -51,7 +51,9 @@ export async function typeText(label: string | RegExp, text: string) {
 export async function openDrawerScreen(name: string | RegExp) {
   await pressButton('Open menu');
   // The drawer reveals its content through animated props, which do not reach the test renderer.
-  const link = await screen.findByRole('link', { name, includeHiddenElements: true });
+  const queryOptions = { includeHiddenElements: true };
+  const links = await screen.findAllByRole('link', queryOptions);
+  const link = links.find((element) => within(element).queryByText(name, queryOptions));
   await act(async () => fireEvent.press(link));
 }
 

@@ -16,3 +16,9 @@ console.error = (message, ...details) => {
   if (!/not wrapped in act|not configured to support act/.test(String(message)))
     logError(message, ...details);
 };
+
+// react-native-drawer-layout reads InteractionManager on import. Remove this once it no longer does.
+const logWarning = console.warn;
+console.warn = (message, ...details) => {
+  if (!String(message).startsWith('InteractionManager has been deprecated')) logWarning(message, ...details);
+};
