@@ -161,7 +161,7 @@ CREATE TABLE `notes` (
 --> statement-breakpoint
 CREATE UNIQUE INDEX `notes_lessonId_unique` ON `notes` (`lesson_id`);--> statement-breakpoint
 CREATE TABLE `cover_photos` (
-	`id` integer PRIMARY KEY AUTOINCREMENT NOT NULL,
+	`id` text PRIMARY KEY NOT NULL,
 	`data_uri` text NOT NULL
 );
 --> statement-breakpoint

@@ -1,7 +1,7 @@
 import { integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 import { COLOR_SCHEME_PREFERENCES, THEME_NAMES } from '../../domain/appearance';
 import { LANGUAGES } from '../../domain/language';
-import { createBooleanColumn, createTextColumn } from './columns';
+import { createBooleanColumn, createIdColumn, createTextColumn } from './columns';
 
 /** A singleton row with id 1. */
 export const settings = sqliteTable('settings', {
@@ -32,7 +32,7 @@ export const settings = sqliteTable('settings', {
 
 /** At most one row. It is separate from settings, which are read after every commit. */
 export const coverPhotos = sqliteTable('cover_photos', {
-  id: integer().primaryKey({ autoIncrement: true }),
+  id: createIdColumn(),
   dataUri: text().notNull(),
 });
 
