@@ -8,6 +8,7 @@ import { students } from '../../src/database/schema/students';
 import { initializeSettings, updateSettings } from '../../src/database/settings';
 import { addLocalDays, toLocalDate } from '../../src/domain/localDate';
 import { PERMISSION_NAMES, type PermissionStatus } from '../../src/services/Permissions';
+import { UNLOCK_STORAGE_KEY } from '../../src/stores/PurchaseStore';
 import type { FakeServices } from '../fakes/createFakeServices';
 import { createSampleRows, type SampleRows } from './createSampleRows';
 import { generateStudents, SAMPLE_STUDENTS, SAMPLE_TUTOR_NAME, type SampleStudent } from './sampleStudents';
@@ -76,7 +77,7 @@ export async function seedScenario(services: FakeServices, scenarioName: Scenari
   for (const name of PERMISSION_NAMES)
     services.permissions.setStatus(name, scenario.permissionStatus ?? 'granted');
   if (!scenario.hasEmptyCalendar) seedCalendar(services.calendar, rows.lessons, nowMs);
-  if (scenario.isUnlocked) await services.deviceStorage.setValue('isUnlocked', 'true');
+  if (scenario.isUnlocked) await services.deviceStorage.setValue(UNLOCK_STORAGE_KEY, 'true');
   if (scenario.isFirstRun) return;
 
   const database = await openDatabase(services.databaseFiles);
