@@ -6,6 +6,7 @@ import { BrowserDateTimePicker } from './BrowserDateTimePicker';
 import { createBrowserStorage, type BrowserStorage } from './createBrowserStorage';
 import type { PreviewOptions } from './previewOptions';
 import { selectBrowserFile } from './selectBrowserFile';
+import { selectBrowserPhoto } from './selectBrowserPhoto';
 
 export type PreviewServices = FakeServices<BrowserStorage & HostServices>;
 
@@ -40,6 +41,7 @@ export async function createPreviewServices(options: PreviewOptions): Promise<Pr
   );
   services.deviceLocale.setLanguageTag(languageTag);
   services.filePicker.selectFile = selectBrowserFile;
+  services.photoPicker.selectPhoto = selectBrowserPhoto;
 
   if (localStorage.getItem(SCENARIO_STORAGE_KEY) === scenarioName) {
     restoreFakeStates(services);

@@ -5,6 +5,7 @@ import type { Unsubscribe } from '../services/Unsubscribe';
 import { BackupsStore } from './BackupsStore';
 import { CalendarStore } from './CalendarStore';
 import { ClockStore } from './ClockStore';
+import { CoverPhotoStore } from './CoverPhotoStore';
 import { LessonTimerStore } from './LessonTimerStore';
 import { NotificationStore } from './NotificationStore';
 import { PermissionStore } from './PermissionStore';
@@ -19,6 +20,7 @@ export class RootStore {
   readonly settings: SettingsStore;
   readonly permissions: PermissionStore;
   readonly toasts: ToastStore;
+  readonly coverPhoto: CoverPhotoStore;
   readonly purchase: PurchaseStore;
   readonly calendar: CalendarStore;
   readonly backups: BackupsStore;
@@ -35,6 +37,7 @@ export class RootStore {
     this.settings = new SettingsStore(database, services.deviceLocale.getLocaleSettings(), initialSettings);
     this.permissions = new PermissionStore(services.permissions, this.clock);
     this.toasts = new ToastStore(services.haptics, this.settings);
+    this.coverPhoto = new CoverPhotoStore(database);
     this.purchase = new PurchaseStore(this);
     this.calendar = new CalendarStore(this);
     this.backups = new BackupsStore(this);
@@ -49,6 +52,7 @@ export class RootStore {
       this.clock,
       this.settings,
       this.permissions,
+      this.coverPhoto,
       this.purchase,
       this.calendar,
       this.backups,

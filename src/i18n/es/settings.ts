@@ -1,3 +1,102 @@
 import type { settings as english } from '../en/settings';
 
-export const settings: typeof english = {};
+export const settings: typeof english = {
+  sections: {
+    you: 'Tú',
+    reminders: 'Avisos',
+    teaching: 'Tus clases',
+    data: 'Tus datos',
+  },
+  unlockTitle: 'Desbloquea estudiantes sin límite',
+  unlockSubtitle: 'Paga una vez o restaura tu compra',
+  unlockedTitle: 'Estudiantes sin límite',
+  unlockedSubtitle: 'Desbloqueado. ¡Gracias!',
+  tutorName: 'Tu nombre',
+  notSet: 'Sin indicar',
+  tutorNameHint:
+    'Tal como aparece en las reservas de tu calendario, para no confundirlo con el de tus estudiantes.',
+  language: 'Idioma',
+  followPhone: 'El del teléfono',
+  dictationLanguage: 'Idioma del dictado',
+  followApp: 'El de la app',
+  currencyHint: 'Para los precios nuevos. Los actuales conservan la suya.',
+  lessonReminder: 'Antes de cada clase',
+  off: 'Desactivado',
+  leadTime: '{{duration}} antes',
+  notePrompt: 'Al terminar la clase',
+  notePromptSubtitle: 'Un aviso para escribir la nota',
+  eveningSummary: 'Resumen de la tarde',
+  eveningSummarySubtitle: 'Las clases de mañana',
+  morningSummary: 'Resumen de la mañana',
+  morningSummarySubtitle: 'Las clases del día',
+  eveningSummaryTime: 'Hora del resumen de la tarde',
+  morningSummaryTime: 'Hora del resumen de la mañana',
+  calendars: 'Calendarios',
+  trackingSince: 'Clases registradas desde el {{date}}',
+  errorTags: 'Etiquetas de errores',
+  errorTagsSubtitle: 'Añadir, renombrar o archivar',
+  atRiskThreshold: 'En riesgo tras',
+  daysWithoutLesson: '{{count}} días sin clase',
+  backups: 'Copias de seguridad',
+  backupsSubtitle: 'Crear, restaurar, exportar o importar',
+  exportNotes: 'Exportar notas',
+  exportNotesSubtitle: 'Todas las notas, en una hoja CSV',
+  importStudents: 'Importar estudiantes',
+  importStudentsSubtitle: 'Desde un archivo CSV o de Excel',
+  appearance: {
+    title: 'Apariencia',
+    theme: 'Tema',
+    colorScheme: 'Claro u oscuro',
+    colorSchemes: {
+      system: 'Automático',
+      light: 'Claro',
+      dark: 'Oscuro',
+    },
+    themes: {
+      forest: 'Bosque',
+      ocean: 'Océano',
+      terracotta: 'Desierto',
+      plum: 'Crepúsculo',
+      graphite: 'Ciudad',
+    },
+    coverPhoto: 'Foto de portada',
+    choosePhoto: 'Elegir una foto',
+    changePhoto: 'Cambiar foto',
+    removePhoto: 'Quitar foto',
+    photoRemoved: 'Foto quitada',
+    photoFailed: 'No se ha podido usar esa foto. Prueba con otra.',
+  },
+  privacy: {
+    title: 'Privacidad',
+    subtitle: 'Sin cuenta ni rastreo',
+    heading: 'Tus notas son solo tuyas',
+    message: 'No recogemos nada, así que no hay nada que perder ni que vender.',
+    points: {
+      device: {
+        title: 'Todo en tu teléfono',
+        message: 'Sin cuenta, sin servidor, sin anuncios y sin analíticas.',
+      },
+      calendar: {
+        title: 'Tu calendario',
+        message:
+          'La app lee los títulos y horarios de los calendarios que elijas. Solo modifica las clases que añadas aquí.',
+      },
+      voice: {
+        title: 'Tu voz',
+        message: 'El dictado funciona en el teléfono. El audio nunca se guarda ni se envía.',
+      },
+      backups: {
+        title: 'Tus copias de seguridad',
+        message: 'Van a tu propia nube o se quedan en el teléfono. No podemos verlas.',
+      },
+      sharing: {
+        title: 'Lo que reciben tus estudiantes',
+        message: 'Solo lo que compartas, y nunca tus notas privadas ni tu comisión.',
+      },
+      purchase: {
+        title: 'La compra',
+        message: 'La gestiona la tienda de tu teléfono, que no recibe ninguna de tus notas.',
+      },
+    },
+  },
+};

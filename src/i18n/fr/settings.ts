@@ -1,3 +1,102 @@
 import type { settings as english } from '../en/settings';
 
-export const settings: typeof english = {};
+export const settings: typeof english = {
+  sections: {
+    you: 'Vous',
+    reminders: 'Rappels',
+    teaching: 'Vos cours',
+    data: 'Vos données',
+  },
+  unlockTitle: 'Débloquer les élèves en illimité',
+  unlockSubtitle: 'Achat unique ou restauration',
+  unlockedTitle: 'Élèves en illimité',
+  unlockedSubtitle: 'Débloqué. Merci\u00a0!',
+  tutorName: 'Votre nom',
+  notSet: 'Non renseigné',
+  tutorNameHint:
+    'Tel qu’il figure dans les réservations de votre calendrier, pour ne pas le confondre avec celui de vos élèves.',
+  language: 'Langue',
+  followPhone: 'Comme le téléphone',
+  dictationLanguage: 'Langue de la dictée',
+  followApp: 'Comme l’app',
+  currencyHint: 'Pour les nouveaux tarifs. Les autres gardent la leur.',
+  lessonReminder: 'Avant chaque cours',
+  off: 'Désactivé',
+  leadTime: '{{duration}} avant',
+  notePrompt: 'À la fin du cours',
+  notePromptSubtitle: 'Un rappel pour écrire la note',
+  eveningSummary: 'Résumé du soir',
+  eveningSummarySubtitle: 'Les cours du lendemain',
+  morningSummary: 'Résumé du matin',
+  morningSummarySubtitle: 'Les cours du jour',
+  eveningSummaryTime: 'Heure du résumé du soir',
+  morningSummaryTime: 'Heure du résumé du matin',
+  calendars: 'Calendriers',
+  trackingSince: 'Cours suivis depuis le {{date}}',
+  errorTags: 'Étiquettes d’erreurs',
+  errorTagsSubtitle: 'Ajouter, renommer ou archiver',
+  atRiskThreshold: 'À relancer après',
+  daysWithoutLesson: '{{count}} jours sans cours',
+  backups: 'Sauvegardes',
+  backupsSubtitle: 'Sauvegarder, restaurer, exporter ou importer',
+  exportNotes: 'Exporter les notes',
+  exportNotesSubtitle: 'Toutes les notes, dans un tableau CSV',
+  importStudents: 'Importer des élèves',
+  importStudentsSubtitle: 'Depuis un fichier CSV ou Excel',
+  appearance: {
+    title: 'Apparence',
+    theme: 'Thème',
+    colorScheme: 'Clair ou sombre',
+    colorSchemes: {
+      system: 'Automatique',
+      light: 'Clair',
+      dark: 'Sombre',
+    },
+    themes: {
+      forest: 'Forêt',
+      ocean: 'Océan',
+      terracotta: 'Désert',
+      plum: 'Crépuscule',
+      graphite: 'Ville',
+    },
+    coverPhoto: 'Photo de couverture',
+    choosePhoto: 'Choisir une photo',
+    changePhoto: 'Changer de photo',
+    removePhoto: 'Retirer la photo',
+    photoRemoved: 'Photo retirée',
+    photoFailed: 'Impossible d’utiliser cette photo. Essayez-en une autre.',
+  },
+  privacy: {
+    title: 'Confidentialité',
+    subtitle: 'Sans compte ni pistage',
+    heading: 'Vos notes ne regardent que vous',
+    message: 'Nous ne collectons rien\u00a0: il n’y a donc rien à perdre ni à vendre.',
+    points: {
+      device: {
+        title: 'Tout reste sur votre téléphone',
+        message: 'Sans compte, sans serveur, sans publicité ni statistiques.',
+      },
+      calendar: {
+        title: 'Votre calendrier',
+        message:
+          'L’app lit les titres et horaires des calendriers choisis. Elle ne modifie que les cours ajoutés ici.',
+      },
+      voice: {
+        title: 'Votre voix',
+        message: 'La dictée se fait sur le téléphone. L’audio n’est jamais conservé ni envoyé.',
+      },
+      backups: {
+        title: 'Vos sauvegardes',
+        message: 'Elles vont dans votre propre cloud ou restent sur le téléphone. Nous n’y avons pas accès.',
+      },
+      sharing: {
+        title: 'Ce que reçoivent vos élèves',
+        message: 'Seulement ce que vous partagez, jamais vos notes privées ni votre commission.',
+      },
+      purchase: {
+        title: 'L’achat',
+        message: 'La boutique de votre téléphone s’en charge, sans recevoir aucune de vos notes.',
+      },
+    },
+  },
+};

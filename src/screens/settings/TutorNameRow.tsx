@@ -1,0 +1,77 @@
+import UserRound from 'lucide-react-native/icons/user-round';
+import { observer } from 'mobx-react-lite';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useStores } from '../../stores/useStores';
+import { Button } from '../../ui/Button';
+import { Card } from '../../ui/Card';
+import { TextField } from '../../ui/form/TextField';
+import { Sheet, type CloseSheet } from '../../ui/Sheet';
+import { SettingRow } from './SettingRows';
+
+function TutorNameSheet({
+  initialName,
+  onClose,
+}: {
+  initialName: string;
+  onClose: () => void;
+}): ReactElement {
+  const { t } = useTranslation();
+  const { settings } = useStores();
+  const [tutorName, setTutorName] = useState(initialName);
+  const [hasFailed, setHasFailed] = useState(false);
+
+  async function saveName(closeSheet: CloseSheet): Promise<void> {
+    try {
+      await settings.updateSettings({ tutorName: tutorName.trim() });
+      closeSheet();
+    } catch (error) {
+      console.warn(error);
+      setHasFailed(true);
+    }
+  }
+
+  return (
+    <Sheet
+      title={t('settings.sections.you')}
+      onClose={onClose}
+      renderFooter={(closeSheet) => (
+        <Button label={t('common.save')} onPress={() => saveName(closeSheet)} shouldFill />
+      )}
+    >
+      {(closeSheet) => (
+        <Card>
+          <TextField
+            label={t('settings.tutorName')}
+            hint={t('settings.tutorNameHint')}
+            errorMessage={hasFailed ? t('common.saveFailed') : undefined}
+            value={tutorName}
+            onChangeText={setTutorName}
+            onSubmitEditing={() => saveName(closeSheet)}
+            autoCapitalize="words"
+            autoComplete="name"
+            enterKeyHint="done"
+            autoFocus
+          />
+        </Card>
+      )}
+    </Sheet>
+  );
+}
+
+export const TutorNameRow = observer(function TutorNameRow(): ReactElement {
+  const { t } = useTranslation();
+  const { tutorName } = useStores().settings.values;
+  const [isOpen, setIsOpen] = useState(false);
+  return (
+    <>
+      <SettingRow
+        icon={UserRound}
+        title={t('settings.tutorName')}
+        subtitle={tutorName || t('settings.notSet')}
+        onPress={() => setIsOpen(true)}
+      />
+      {isOpen && <TutorNameSheet initialName={tutorName} onClose={() => setIsOpen(false)} />}
+    </>
+  );
+});
