@@ -11,7 +11,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { countAtRiskStudents } from '../database/atRisk';
 import { countLessonsNeedingNote } from '../database/lessonSummaries';
+import { BackupStatusCard } from '../screens/backups/BackupStatusCard';
 import { useLiveQuery } from '../stores/useLiveQuery';
 import { useStores } from '../stores/useStores';
 import { Badge } from '../ui/Badge';
@@ -29,12 +31,21 @@ const NeedsNoteBadge = observer(function NeedsNoteBadge(): ReactElement | null {
   return lessonCount ? <Badge label={String(lessonCount)} tone="warning" /> : null;
 });
 
+const AtRiskBadge = observer(function AtRiskBadge(): ReactElement | null {
+  const { clock, settings } = useStores();
+  const { data: studentCount } = useLiveQuery(countAtRiskStudents, {
+    nowMs: clock.minuteStartMs,
+    thresholdDays: settings.values.atRiskThresholdDays,
+  });
+  return studentCount ? <Badge label={String(studentCount)} tone="danger" /> : null;
+});
+
 const DRAWER_ITEMS = [
   { routeName: 'Today', icon: Sun, ItemBadge: NeedsNoteBadge },
   { routeName: 'Schedule', icon: CalendarDays, ItemBadge: null },
   { routeName: 'Students', icon: UsersRound, ItemBadge: null },
   { routeName: 'Earnings', icon: ChartColumn, ItemBadge: null },
-  { routeName: 'AtRisk', icon: UserRoundSearch, ItemBadge: null },
+  { routeName: 'AtRisk', icon: UserRoundSearch, ItemBadge: AtRiskBadge },
   { routeName: 'Settings', icon: Settings, ItemBadge: null },
 ] as const;
 
@@ -85,6 +96,7 @@ export function DrawerContent({ state, navigation }: DrawerContentComponentProps
           );
         })}
       </Column>
+      {isOpen && <BackupStatusCard />}
     </ScrollView>
   );
 }

@@ -4,7 +4,7 @@ import { BackupsScreen } from '../screens/backups/BackupsScreen';
 import { BriefingScreen } from '../screens/briefing/BriefingScreen';
 import { CalendarSettingsScreen } from '../screens/calendar/CalendarSettingsScreen';
 import { EventRulesScreen } from '../screens/calendar/EventRulesScreen';
-import { FindStudentsScreen } from '../screens/calendar/FindStudentsScreen';
+import { FindStudentsScreen } from '../screens/findStudents/FindStudentsScreen';
 import { LinkEventScreen } from '../screens/calendar/LinkEventScreen';
 import { DailySummaryScreen } from '../screens/dailySummary/DailySummaryScreen';
 import { EarningsLessonsScreen } from '../screens/earnings/EarningsLessonsScreen';

@@ -7,6 +7,7 @@ import { dailySummary } from './dailySummary';
 import { dictation } from './dictation';
 import { earnings } from './earnings';
 import { errorTags } from './errorTags';
+import { findStudents } from './findStudents';
 import { lessonActions } from './lessonActions';
 import { lessonForm } from './lessonForm';
 import { messages } from './messages';
@@ -41,6 +42,7 @@ export const es = {
   dictation,
   earnings,
   errorTags,
+  findStudents,
   lessonActions,
   lessonForm,
   messages,

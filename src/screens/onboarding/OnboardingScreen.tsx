@@ -1,7 +1,64 @@
+import { StackActions, useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { Screen } from '../../ui/Screen';
+import { useTranslation } from 'react-i18next';
+import { useAsyncAction } from '../../stores/useAsyncAction';
+import { useStores } from '../../stores/useStores';
+import { Button } from '../../ui/Button';
+import { StudentFinder } from '../findStudents/StudentFinder';
+import { CalendarStep } from './CalendarStep';
+import { PermissionStep } from './PermissionStep';
+import { ProfileStep } from './ProfileStep';
+import { WelcomeStep } from './WelcomeStep';
 
-// SKELETON
-export function OnboardingScreen(): ReactElement {
-  return <Screen header={{ navigationButton: 'back' }}>{null}</Screen>;
+const STEPS = ['welcome', 'calendar', 'profile', 'students', 'notifications'] as const;
+type OnboardingStep = (typeof STEPS)[number];
+
+/** Each step is its own entry in the stack, so that the platform's back gesture returns to the previous one. */
+export function OnboardingScreen({
+  route,
+}: StaticScreenProps<{ step: OnboardingStep } | undefined>): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { settings, permissions } = useStores();
+  const step = route.params?.step ?? 'welcome';
+
+  const { run: openNextStep } = useAsyncAction(async () => {
+    const nextStep = STEPS.slice(STEPS.indexOf(step) + 1).find(
+      (laterStep) => laterStep !== 'students' || permissions.statuses.calendar === 'granted',
+    );
+    if (!nextStep) return settings.updateSettings({ isOnboardingComplete: true });
+    if (!navigation.isFocused()) return;
+    // The students step is replaced, so that going back cannot add the same students twice.
+    const createAction = step === 'students' ? StackActions.replace : StackActions.push;
+    navigation.dispatch(createAction('Onboarding', { step: nextStep }));
+  });
+
+  const header = {
+    subtitle: t('onboarding.progress', { stepNumber: STEPS.indexOf(step), stepCount: STEPS.length - 1 }),
+  };
+  const stepProps = { header, onNext: openNextStep };
+
+  switch (step) {
+    case 'welcome':
+      return <WelcomeStep {...stepProps} />;
+    case 'calendar':
+      return <CalendarStep {...stepProps} />;
+    case 'profile':
+      return <ProfileStep {...stepProps} />;
+    case 'students':
+      return (
+        <StudentFinder
+          header={{
+            ...header,
+            actions: (
+              <Button label={t('onboarding.skip')} variant="plain" size="small" onPress={openNextStep} />
+            ),
+          }}
+          emptyAction={{ label: t('common.continue'), onPress: openNextStep }}
+          onAdded={openNextStep}
+        />
+      );
+    case 'notifications':
+      return <PermissionStep {...stepProps} permissionName="notifications" shouldContinueWhenGranted />;
+  }
 }

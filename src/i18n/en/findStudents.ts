@@ -1,0 +1,18 @@
+export const findStudents = {
+  title: 'Find my students',
+  heading: 'Are these your students?',
+  message: 'These names are in your recent and coming events.',
+  add_one: 'Add {{count}} student',
+  add_other: 'Add {{count}} students',
+  added_one: '{{count}} student added',
+  added_other: '{{count}} students added',
+  selectNone: 'Tick at least one name',
+  limitTitle: 'Up to {{limit}} students for free',
+  limitMessage: 'Choose who to start with, or unlock to add everyone.',
+  emptyTitle: 'No new names found',
+  emptyMessage: 'Names are found in titles such as “Lesson with Ana”. You can also add students yourself.',
+  addManually: 'Add a student',
+  deniedTitle: 'Calendar access is off',
+  deniedMessage: 'Allow it, and your students’ names are read from your event titles.',
+  allow: 'Allow access',
+};

@@ -1,7 +1,0 @@
-import type { ReactElement } from 'react';
-import { Screen } from '../../ui/Screen';
-
-// SKELETON
-export function FindStudentsScreen(): ReactElement {
-  return <Screen header={{ navigationButton: 'back' }}>{null}</Screen>;
-}
