@@ -1,15 +1,17 @@
 import { strToU8, zipSync } from 'fflate';
 
+type CellValue = string | number | null;
+
 const RELATIONSHIP_NAMESPACE = 'http://schemas.openxmlformats.org/officeDocument/2006/relationships';
 
-function formatCellXml(value, address: string) {
+function formatCellXml(value: CellValue, address: string) {
   if (value === null) return '';
   return typeof value === 'number'
     ? `<c r="${address}"><v>${value}</v></c>`
     : `<c r="${address}" t="inlineStr"><is><t>${value}</t></is></c>`;
 }
 
-function formatRowXml(values, rowIndex: number) {
+function formatRowXml(values: CellValue[], rowIndex: number) {
   const rowNumber = rowIndex + 1;
   const cells = values.map((value, index) =>
     formatCellXml(value, `${String.fromCharCode(65 + index)}${rowNumber}`),
@@ -18,7 +20,7 @@ function formatRowXml(values, rowIndex: number) {
 }
 
 /** Returns .xlsx bytes. Each sheet is rows of strings, numbers and nulls, or the XML inside `sheetData`. */
-export function createWorkbook(sheets: Record<string, (string | number | null)[][] | string>): Uint8Array {
+export function createWorkbook(sheets: Record<string, CellValue[][] | string>): Uint8Array {
   const sheetTags = Object.keys(sheets).map((name, index) => `<sheet name="${name}" r:id="rId${index}"/>`);
   const relationshipTags = sheetTags.map(
     (_, index) =>

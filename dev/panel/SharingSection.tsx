@@ -1,8 +1,57 @@
+import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
-import type { SectionProps } from './PanelSection';
+import type { SharedFile } from '../../src/services/Sharing';
+import { getPdfSource } from '../fakes/FakePrinter';
+import { PanelSection, type SectionProps } from './PanelSection';
 
-// SKELETON
-export function SharingSection({ services }: SectionProps): ReactElement | null {
-  void services;
-  return null;
+const OBJECT_URL_LIFETIME_MS = 60_000;
+
+function openBlob(blob: Blob, linkProperties: Partial<HTMLAnchorElement>): void {
+  const href = URL.createObjectURL(blob);
+  Object.assign(document.createElement('a'), { href, ...linkProperties }).click();
+  setTimeout(() => URL.revokeObjectURL(href), OBJECT_URL_LIFETIME_MS);
 }
+
+function ViewButton({ html }: { html: string }): ReactElement {
+  const viewDocument = (): void => openBlob(new Blob([html], { type: 'text/html' }), { target: '_blank' });
+  return <button onClick={viewDocument}>View</button>;
+}
+
+function FileAction({ fileName, mimeType, contents }: SharedFile): ReactElement {
+  if (mimeType === 'application/pdf') return <ViewButton html={getPdfSource(contents as Uint8Array)} />;
+  if (mimeType === 'image/png') return <small>Only a phone captures the image.</small>;
+  const downloadFile = (): void =>
+    openBlob(new Blob([contents as BlobPart], { type: mimeType }), { download: fileName });
+  return <button onClick={downloadFile}>Download</button>;
+}
+
+export const SharingSection = observer(function SharingSection({ services }: SectionProps): ReactElement {
+  const { sharedTexts, sharedFiles } = services.sharing;
+  const { printedDocuments } = services.printer;
+  const { openedUrls } = services.links;
+  const itemCount = sharedTexts.length + sharedFiles.length + printedDocuments.length + openedUrls.length;
+
+  return (
+    <PanelSection title={`Sharing (${itemCount})`} isOpen={itemCount > 0}>
+      {itemCount === 0 && <span>Nothing has been shared, printed or opened.</span>}
+      {sharedFiles.map((file, index) => (
+        <div key={index} className="row">
+          <span>{file.fileName}</span>
+          <FileAction {...file} />
+        </div>
+      ))}
+      {printedDocuments.map(({ html }, index) => (
+        <div key={index} className="row">
+          <span>Print job {index + 1}</span>
+          <ViewButton html={html} />
+        </div>
+      ))}
+      {sharedTexts.map((text, index) => (
+        <textarea key={index} aria-label={`Shared text ${index + 1}`} readOnly rows={6} value={text} />
+      ))}
+      {openedUrls.map((url, index) => (
+        <span key={index}>Opened {url}</span>
+      ))}
+    </PanelSection>
+  );
+});

@@ -14,7 +14,6 @@ export const studentImport = {
   limitsHint: 'Up to {{rowCount}} rows and {{megabytes}} MB.',
   chooseFile: 'Choose a file',
   chooseAnotherFile: 'Choose another file',
-  reading: 'Reading the file…',
   openFailed: 'Couldn’t open the file. Please try again.',
   refusedTitle: 'This file can’t be imported',
   fileProblems: {
@@ -29,7 +28,6 @@ export const studentImport = {
     unbalancedQuote: 'Row {{rowNumber}} has a stray quotation mark. Remove it and save the file again.',
     repeatedColumn: 'Two columns mean the same thing: {{headers}}. Rename or remove one.',
   },
-  sheet: 'Sheet: {{sheetName}}',
   ignoredColumns: 'Not imported: {{headers}}',
   rowGroups: 'Rows',
   groups: {
@@ -43,6 +41,7 @@ export const studentImport = {
     invalid: 'These rows are left out. Correct them and import the file again: nobody is added twice.',
   },
   row: 'Row {{rowNumber}}',
+  noName: 'No name',
   noPrice: 'No price',
   commission: '{{percent}} commission',
   willBeArchived: 'Archive',
@@ -69,8 +68,6 @@ export const studentImport = {
   unlock: 'Unlock unlimited',
   selectionFull: 'Untick someone first, or unlock unlimited students.',
   archiveRest: 'Add the rest as archived',
-  archiveRestCount_one: '{{count}} student is over the limit',
-  archiveRestCount_other: '{{count}} students are over the limit',
   import_one: 'Import {{count}} student',
   import_other: 'Import {{count}} students',
   nothingSelected: 'Nobody to import',

@@ -16,7 +16,6 @@ export const studentImport: typeof english = {
   limitsHint: 'Hasta {{rowCount}} filas y {{megabytes}} MB.',
   chooseFile: 'Elegir un archivo',
   chooseAnotherFile: 'Elegir otro archivo',
-  reading: 'Leyendo el archivo…',
   openFailed: 'No se pudo abrir el archivo. Inténtalo de nuevo.',
   refusedTitle: 'No se puede importar este archivo',
   fileProblems: {
@@ -32,7 +31,6 @@ export const studentImport: typeof english = {
       'La fila {{rowNumber}} tiene unas comillas sueltas. Quítalas y guarda de nuevo el archivo.',
     repeatedColumn: 'Dos columnas significan lo mismo: {{headers}}. Cambia el título de una o elimínala.',
   },
-  sheet: 'Hoja: {{sheetName}}',
   ignoredColumns: 'No se importa: {{headers}}',
   rowGroups: 'Filas',
   groups: {
@@ -46,6 +44,7 @@ export const studentImport: typeof english = {
     invalid: 'Estas filas se omiten. Corrígelas e importa de nuevo el archivo: nadie se añade dos veces.',
   },
   row: 'Fila {{rowNumber}}',
+  noName: 'Sin nombre',
   noPrice: 'Sin precio',
   commission: '{{percent}} de comisión',
   willBeArchived: 'Al archivo',
@@ -74,8 +73,6 @@ export const studentImport: typeof english = {
   unlock: 'Quitar el límite',
   selectionFull: 'Desmarca antes a alguien o quita el límite.',
   archiveRest: 'Añadir el resto al archivo',
-  archiveRestCount_one: '{{count}} estudiante supera el límite',
-  archiveRestCount_other: '{{count}} estudiantes superan el límite',
   import_one: 'Importar {{count}} estudiante',
   import_other: 'Importar {{count}} estudiantes',
   nothingSelected: 'Nadie que importar',

@@ -16,7 +16,6 @@ export const studentImport: typeof english = {
   limitsHint: 'Jusqu’à {{rowCount}} lignes et {{megabytes}} Mo.',
   chooseFile: 'Choisir un fichier',
   chooseAnotherFile: 'Choisir un autre fichier',
-  reading: 'Lecture du fichier…',
   openFailed: 'Impossible d’ouvrir le fichier. Réessayez.',
   refusedTitle: 'Impossible d’importer ce fichier',
   fileProblems: {
@@ -35,7 +34,6 @@ export const studentImport: typeof english = {
       'La ligne {{rowNumber}} contient un guillemet isolé. Supprimez-le et enregistrez à nouveau le fichier.',
     repeatedColumn: 'Deux colonnes ont le même sens\u00a0: {{headers}}. Renommez-en une ou supprimez-la.',
   },
-  sheet: 'Feuille\u00a0: {{sheetName}}',
   ignoredColumns: 'Non importé\u00a0: {{headers}}',
   rowGroups: 'Lignes',
   groups: {
@@ -50,6 +48,7 @@ export const studentImport: typeof english = {
       'Ces lignes sont ignorées. Corrigez-les et réimportez le fichier\u00a0: personne n’est ajouté deux fois.',
   },
   row: 'Ligne {{rowNumber}}',
+  noName: 'Sans nom',
   noPrice: 'Sans prix',
   commission: '{{percent}} de commission',
   willBeArchived: 'Archive',
@@ -81,8 +80,6 @@ export const studentImport: typeof english = {
   unlock: 'Lever la limite',
   selectionFull: 'Décochez d’abord quelqu’un, ou levez la limite.',
   archiveRest: 'Archiver les autres',
-  archiveRestCount_one: '{{count}} élève au-delà de la limite',
-  archiveRestCount_other: '{{count}} élèves au-delà de la limite',
   import_one: 'Importer {{count}} élève',
   import_other: 'Importer {{count}} élèves',
   nothingSelected: 'Personne à importer',
