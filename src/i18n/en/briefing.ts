@@ -12,7 +12,7 @@ export const briefing = {
   plan: 'Plan for this lesson',
   lastLesson: 'Last lesson · {{date}}',
   nothingCovered: 'You didn’t note what you covered.',
-  corrections: 'Corrections',
+  corrections: 'Last lesson’s corrections',
   toReview: 'To review',
   homeworkDone: 'Homework marked as done',
   homeworkReopened: 'Homework marked as not done',

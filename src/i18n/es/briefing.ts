@@ -14,7 +14,7 @@ export const briefing: typeof english = {
   plan: 'Plan para esta clase',
   lastLesson: 'Última clase · {{date}}',
   nothingCovered: 'No anotaste lo que se vio.',
-  corrections: 'Correcciones',
+  corrections: 'Correcciones de la última clase',
   toReview: 'Por revisar',
   homeworkDone: 'Deberes marcados como hechos',
   homeworkReopened: 'Deberes marcados como pendientes',

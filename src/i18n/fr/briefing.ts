@@ -14,7 +14,7 @@ export const briefing: typeof english = {
   plan: 'Au programme de ce cours',
   lastLesson: 'Dernier cours · {{date}}',
   nothingCovered: 'Vous n’avez pas noté le contenu du cours.',
-  corrections: 'Corrections',
+  corrections: 'Corrections du dernier cours',
   toReview: 'À corriger',
   homeworkDone: 'Devoirs marqués comme faits',
   homeworkReopened: 'Devoirs marqués comme non faits',

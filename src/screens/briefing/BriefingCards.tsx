@@ -89,44 +89,48 @@ export const PreviousLessonCard = observer(function PreviousLessonCard({
           </Text>
         </Column>
       )}
-      {!!previousLesson?.errorsText && (
-        <>
-          <Divider />
-          <Column gap="xs">
-            <FieldLabel label={t('briefing.corrections')} icon={SpellCheck} />
-            <Text>{previousLesson.errorsText}</Text>
-          </Column>
-        </>
-      )}
       {previousLesson && pendingHomework.length > 0 && <Divider />}
       {pendingHomework.length > 0 && <PendingHomework briefing={briefing} />}
     </Card>
   );
 });
 
-export function ErrorsCard({ briefing: { topErrors, recentLessonCount } }: CardProps): ReactElement {
+export function ErrorsCard({ briefing }: CardProps): ReactElement | null {
   const { t } = useTranslation();
+  const { topErrors, recentLessonCount, previousLesson } = briefing;
+  const correctionsText = previousLesson?.errorsText ?? '';
+  if (topErrors.length === 0 && correctionsText === '') return null;
+
   return (
     <Card>
-      <Column gap="sm">
-        <FieldLabel
-          label={t('briefing.errorsToWatch', { count: recentLessonCount })}
-          icon={NOTE_FIELD_ICONS.errorsText}
-        />
-        {topErrors.map(({ errorTag, count }) => (
-          <FrequencyBar
-            key={errorTag.id}
-            label={getErrorTagLabel(t, errorTag)}
-            count={count}
-            maxCount={recentLessonCount}
+      {topErrors.length > 0 && (
+        <Column gap="sm">
+          <FieldLabel
+            label={t('briefing.errorsToWatch', { count: recentLessonCount })}
+            icon={NOTE_FIELD_ICONS.errorsText}
           />
-        ))}
-      </Column>
+          {topErrors.map(({ errorTag, count }) => (
+            <FrequencyBar
+              key={errorTag.id}
+              label={getErrorTagLabel(t, errorTag)}
+              count={count}
+              maxCount={recentLessonCount}
+            />
+          ))}
+        </Column>
+      )}
+      {topErrors.length > 0 && correctionsText !== '' && <Divider />}
+      {correctionsText !== '' && (
+        <Column gap="xs">
+          <FieldLabel label={t('briefing.corrections')} icon={SpellCheck} />
+          <Text>{correctionsText}</Text>
+        </Column>
+      )}
     </Card>
   );
 }
 
-export function NoNotesCard({ briefing }: CardProps): ReactElement {
+export function NoNotesState({ briefing }: CardProps): ReactElement {
   const { t } = useTranslation();
   return (
     <EmptyState

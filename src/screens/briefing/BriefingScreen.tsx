@@ -14,7 +14,7 @@ import { Screen, ScreenScrollView } from '../../ui/Screen';
 import { LessonActionSheet } from '../lessonActions/LessonActionSheet';
 import { PackageStatusCard } from '../packages/PackageStatusCard';
 import { BriefingHeading } from './BriefingHeading';
-import { ErrorsCard, NoNotesCard, PlanCard, PreviousLessonCard } from './BriefingCards';
+import { ErrorsCard, NoNotesState, PlanCard, PreviousLessonCard } from './BriefingCards';
 import { LessonQueryScreen } from './LessonQueryScreen';
 import { StudentGoalCard } from './StudentGoalCard';
 
@@ -70,8 +70,8 @@ function BriefingContent({ briefing }: { briefing: Briefing }): ReactElement {
         <StudentGoalCard briefing={briefing} />
         {planText !== '' && <PlanCard briefing={briefing} />}
         {hasHistory && <PreviousLessonCard briefing={briefing} />}
-        {topErrors.length > 0 && <ErrorsCard briefing={briefing} />}
-        {!hasHistory && topErrors.length === 0 && <NoNotesCard briefing={briefing} />}
+        <ErrorsCard briefing={briefing} />
+        {!hasHistory && topErrors.length === 0 && <NoNotesState briefing={briefing} />}
         <PackageStatusCard studentId={lesson.studentId} />
       </ScreenScrollView>
       {isMenuOpen && <LessonActionSheet lesson={lesson} onClose={() => setIsMenuOpen(false)} />}

@@ -32,7 +32,7 @@ export function LessonQueryScreen<Data>({
         <QueryView query={query}>
           {() => (
             <EmptyState
-              illustration="calendar"
+              illustration="search"
               title={t('common.lessonMissingTitle')}
               message={t('common.lessonMissingMessage')}
               action={{ label: t('briefing.goBack'), onPress: () => navigation.goBack() }}

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { Briefing } from '../../database/lessonViews';
-import { isWebUrl } from '../../domain/isWebUrl';
+import { parseMeetingUrl } from '../../domain/meetingUrl';
 import { useAsyncAction } from '../../stores/useAsyncAction';
 import { useServices } from '../../stores/useStores';
 import { Button } from '../../ui/Button';
@@ -17,33 +17,30 @@ export function StudentGoalCard({ briefing }: { briefing: Briefing }): ReactElem
   const { t } = useTranslation();
   const { links } = useServices();
   const { level, goal, meetingUrl } = briefing;
-  const canJoin = isWebUrl(meetingUrl);
-  const joinAction = useAsyncAction(() => links.openUrl(meetingUrl), t('briefing.joinFailed'));
-  if (!level && goal === '' && !canJoin) return null;
+  // A restored backup can hold a link that the student form never validated.
+  const joinUrl = parseMeetingUrl(meetingUrl);
+  const joinAction = useAsyncAction((url: string) => links.openUrl(url), t('briefing.joinFailed'));
+  if (!level && goal === '' && !joinUrl) return null;
 
-  const title = level
-    ? t('briefing.level', { level })
-    : goal !== ''
-      ? t('briefing.goal')
-      : t('briefing.videoCall');
+  const fallbackTitle = goal === '' ? t('briefing.videoCall') : t('briefing.goal');
   return (
     <Card style={styles.card}>
       <Row shouldWrap>
         <Column style={styles.text}>
-          <Text variant="secondaryStrong">{title}</Text>
+          <Text variant="secondaryStrong">{level ? t('briefing.level', { level }) : fallbackTitle}</Text>
           {goal !== '' && (
             <Text variant="secondary" color="textSecondary">
               {goal}
             </Text>
           )}
         </Column>
-        {canJoin && (
+        {joinUrl && (
           <Button
             label={t('briefing.join')}
             icon={Video}
             variant="secondary"
             size="small"
-            onPress={joinAction.run}
+            onPress={() => joinAction.run(joinUrl)}
           />
         )}
       </Row>

@@ -1,7 +1,6 @@
-import type { ReactElement } from 'react';
-import { useController, type Control, type UseFormReturn } from 'react-hook-form';
+import type { ReactElement, ReactNode } from 'react';
+import { useController, useWatch, type Control, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import type { LessonSummary } from '../../database/lessonSummaries';
 import { isChargedByDefault } from '../../domain/lessonCharge';
 import type { ConfirmedLessonStatus } from '../../domain/lessonStatus';
 import type { NoteValues } from '../../domain/noteContent';
@@ -32,16 +31,15 @@ export function StatusControl({ form }: { form: UseFormReturn<NoteValues> }): Re
   );
 }
 
-export function ChargedSwitch({
-  control,
-  lesson,
-}: {
+interface ChargedSwitchProps {
   control: Control<NoteValues>;
-  lesson: LessonSummary;
-}): ReactElement {
+  lessonId: string;
+}
+
+function ChargedSwitch({ control, lessonId }: ChargedSwitchProps): ReactElement {
   const { t } = useTranslation();
   const { field } = useController({ control, name: 'isCharged' });
-  const subtitle = useChargeSubtitle({ lessonId: lesson.id, isCharged: field.value });
+  const subtitle = useChargeSubtitle({ lessonId, isCharged: field.value });
   return (
     <ListCard>
       <SwitchRow
@@ -51,5 +49,20 @@ export function ChargedSwitch({
         onChange={field.onChange}
       />
     </ListCard>
+  );
+}
+
+/** Adds the switch below `children`, or above them for a missed lesson, where the charge is the main decision. */
+export function ChargedSwitchLayout({
+  children,
+  ...props
+}: ChargedSwitchProps & { children: ReactNode }): ReactElement {
+  const isHeld = useWatch({ control: props.control, name: 'status' }) === 'held';
+  return (
+    <>
+      {!isHeld && <ChargedSwitch {...props} />}
+      {children}
+      {isHeld && <ChargedSwitch {...props} />}
+    </>
   );
 }

@@ -1,6 +1,6 @@
 import Send from 'lucide-react-native/icons/send';
 import { observer } from 'mobx-react-lite';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { NoteEditorData } from '../../database/lessonViews';
 import { mergeNoteContent } from '../../domain/noteContent';
@@ -12,7 +12,7 @@ import { Column } from '../../ui/Stack';
 import { HomeworkRow } from '../briefing/HomeworkRow';
 import { DictateButton } from './dictation/DictateButton';
 import { DraftNotice, NoteHeader } from './DraftStatus';
-import { ChargedSwitch, StatusControl } from './LessonStatusFields';
+import { ChargedSwitchLayout, StatusControl } from './LessonStatusFields';
 import { NOTE_FIELD_ICONS } from './noteFieldIcons';
 import { NoteFieldsCard } from './NoteFieldsCard';
 import { useNoteForm } from './useNoteForm';
@@ -25,6 +25,11 @@ export const NoteForm = observer(function NoteForm({ data }: { data: NoteEditorD
   const formState = useNoteForm(data);
   const { form, autosaver } = formState;
   const saveAction = useSaveNote(lesson.id, formState);
+  // The notice of a new draft goes last, so that it does not move the field that is being edited.
+  const [hasInitialDraft] = useState(data.hasSavedNote && data.draftValues !== null);
+  const draftNotice = data.hasSavedNote && (
+    <DraftNotice formState={formState} savedValues={data.savedValues} />
+  );
 
   return (
     <Screen
@@ -46,9 +51,11 @@ export const NoteForm = observer(function NoteForm({ data }: { data: NoteEditorD
     >
       <NoteHeader lesson={lesson} autosaver={autosaver} onSave={() => saveAction.run('close')} />
       <ScreenScrollView keyboardDismissMode="interactive">
+        {hasInitialDraft && draftNotice}
         <StatusControl form={form} />
-        <NoteFieldsCard control={form.control} data={data} />
-        <ChargedSwitch control={form.control} lesson={lesson} />
+        <ChargedSwitchLayout control={form.control} lessonId={lesson.id}>
+          <NoteFieldsCard control={form.control} data={data} />
+        </ChargedSwitchLayout>
         {pendingHomework.length > 0 && (
           <Card>
             <Column>
@@ -59,7 +66,7 @@ export const NoteForm = observer(function NoteForm({ data }: { data: NoteEditorD
             </Column>
           </Card>
         )}
-        {data.hasSavedNote && <DraftNotice formState={formState} savedValues={data.savedValues} />}
+        {!hasInitialDraft && draftNotice}
       </ScreenScrollView>
     </Screen>
   );

@@ -8,7 +8,7 @@ import { FieldLabel } from '../../ui/FieldLabel';
 import { ErrorTagPicker } from '../errorTags/ErrorTagPicker';
 import { NOTE_FIELD_ICONS } from '../note/noteFieldIcons';
 
-const COLLAPSED_TAG_COUNT = 5;
+const COLLAPSED_TAG_COUNT = 4;
 
 export function TimerTagsCard({ lessonNote }: { lessonNote: LessonNote }): ReactElement {
   const { t } = useTranslation();

@@ -33,6 +33,8 @@ export const DictationSheet = observer(function DictationSheet(props: DictationS
   const isGranted = permissionStatus === 'granted';
   const dictation = useDictation({ locales, errorTags, isEnabled: isGranted && !reviewedContent });
   const { session } = dictation;
+  // Sheet calls the render functions outside this observer, so the observables are read here.
+  const { isListening, text } = session;
 
   const permissionAction = useAsyncAction(() => permissions.requestOrOpenSettings('microphone'));
   const reviewAction = useAsyncAction(async () => {
@@ -73,15 +75,15 @@ export const DictationSheet = observer(function DictationSheet(props: DictationS
     return (
       <>
         <Button
-          label={session.isListening ? t('dictation.pause') : t('dictation.keepTalking')}
-          icon={session.isListening ? MicOff : Mic}
+          label={isListening ? t('dictation.pause') : t('dictation.keepTalking')}
+          icon={isListening ? MicOff : Mic}
           variant="secondary"
           shouldFill
-          onPress={session.isListening ? session.stopListening : dictation.startListening}
+          onPress={isListening ? session.stopListening : dictation.startListening}
         />
         <Button
           label={t('common.done')}
-          isDisabled={session.text === ''}
+          isDisabled={text === ''}
           isBusy={reviewAction.isRunning}
           shouldFill
           onPress={reviewAction.run}
