@@ -13,6 +13,7 @@ import { listPackageUsages } from './packageBalances';
 import { listCoverableLessons } from './packages';
 import { findCurrentPrice } from './prices';
 import { lessons } from './schema/lessons';
+import { findStudent } from './students';
 
 export interface PackageOverview {
   balance: PackageBalance;
@@ -29,6 +30,7 @@ export interface PackageLesson {
 }
 
 export interface PackageFormData {
+  studentName: string | undefined;
   /** Oldest first. */
   packages: PackageUsage[];
   currentPrice: PriceTerms | null;
@@ -66,6 +68,7 @@ export async function getPackageFormData(
   { studentId, todayDate }: { studentId: string; todayDate: LocalDate },
 ): Promise<PackageFormData> {
   return {
+    studentName: (await findStudent(handle, { studentId }))?.name,
     packages: await listPackageUsages(handle, { studentIds: [studentId] }),
     currentPrice: await findCurrentPrice(handle, { studentId, todayDate }),
     coverableLessonCount: (await listCoverableLessons(handle, { studentId })).length,

@@ -44,7 +44,6 @@ export const earnings = {
   lessonsTitle: 'Lessons',
   confirmAll: 'Confirm all',
   markHeld: 'Mark as held: {{lesson}}',
-  setPrice: 'Set price',
   setPriceLabel: 'Set price: {{lesson}}',
   allConfirmedTitle: 'All confirmed',
   allConfirmedMessage: 'No lesson in this period is waiting for you.',

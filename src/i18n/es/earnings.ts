@@ -46,7 +46,6 @@ export const earnings: typeof english = {
   lessonsTitle: 'Clases',
   confirmAll: 'Confirmar todas',
   markHeld: 'Marcar como impartida: {{lesson}}',
-  setPrice: 'Poner precio',
   setPriceLabel: 'Poner precio: {{lesson}}',
   allConfirmedTitle: 'Todo confirmado',
   allConfirmedMessage: 'No queda ninguna clase por confirmar en este periodo.',

@@ -46,7 +46,6 @@ export const earnings: typeof english = {
   lessonsTitle: 'Cours',
   confirmAll: 'Tout confirmer',
   markHeld: 'Marquer comme donné\u00a0: {{lesson}}',
-  setPrice: 'Fixer le tarif',
   setPriceLabel: 'Fixer le tarif\u00a0: {{lesson}}',
   allConfirmedTitle: 'Tout est confirmé',
   allConfirmedMessage: 'Il ne reste aucun cours à confirmer sur cette période.',

@@ -1,0 +1,61 @@
+import { createMoneyContext } from '../../test/createMoneyContext';
+import { confirmLesson } from './confirmLessons';
+
+test.each([
+  ['2027-01-12T08:59', '2027-01-12T09:00'],
+  ['2027-01-12T09:00', '2027-01-13T09:00'],
+  ['2027-03-27T20:00', '2027-03-28T09:00'],
+])('crossing the threshold at %s stores a reminder for %s', async (now, expectedTime) => {
+  const { buyPackage, addLesson, write, getReminderTime } = await createMoneyContext();
+  await buyPackage({ lessonCount: 2 });
+  const lessonId = await addLesson('2027-01-04T10:00');
+
+  await write(confirmLesson, { lessonId, status: 'held', isCharged: true, nowMs: Date.parse(now) });
+
+  expect(await getReminderTime()).toBe(Date.parse(expectedTime));
+});
+
+test('keeps the reminder time when more credit is used, so that it fires once', async () => {
+  const { buyPackage, holdLesson, addLesson, write, getReminderTime } = await createMoneyContext();
+  await buyPackage({ lessonCount: 2 });
+  await holdLesson('2027-01-04T10:00');
+  const lessonId = await addLesson('2027-01-19T10:00');
+
+  await write(confirmLesson, {
+    lessonId,
+    status: 'held',
+    isCharged: true,
+    nowMs: Date.parse('2027-01-19T11:00'),
+  });
+
+  expect(await getReminderTime()).toBe(Date.parse('2027-01-13T09:00'));
+});
+
+test('counts the credit of all packages towards the threshold', async () => {
+  const { buyPackage, holdLesson, getReminderTime } = await createMoneyContext();
+  await buyPackage({ lessonCount: 2 });
+  await buyPackage();
+
+  await holdLesson('2027-01-04T10:00');
+
+  expect(await getReminderTime()).toBeNull();
+});
+
+test('clears the reminder on renewal', async () => {
+  const { buyPackage, holdLesson, getReminderTime } = await createMoneyContext();
+  await buyPackage({ lessonCount: 2 });
+  await holdLesson('2027-01-04T10:00');
+
+  await buyPackage();
+
+  expect(await getReminderTime()).toBeNull();
+});
+
+test('clears the reminder when a credit is returned', async () => {
+  const { buyPackage, holdLesson, setStatus, getReminderTime } = await createMoneyContext();
+  await buyPackage({ lessonCount: 2 });
+
+  await setStatus(await holdLesson('2027-01-04T10:00'), 'cancelled');
+
+  expect(await getReminderTime()).toBeNull();
+});

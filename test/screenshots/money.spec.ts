@@ -1,0 +1,83 @@
+import { captureScreens } from './captureScreens';
+
+const JANUARY = { startDate: '2027-01-01', endDate: '2027-01-31' };
+
+captureScreens('earnings', {}, async ({ page, t, captureScreen, pressButton, openDrawerScreen }) => {
+  await openDrawerScreen('Earnings');
+  await page.getByText(t('earnings.byStudent')).waitFor();
+  await captureScreen('earnings-month');
+  await page.getByRole('tab', { name: t('earnings.units.week') }).click();
+  await captureScreen('earnings-week');
+  await page.getByRole('tab', { name: t('earnings.units.year') }).click();
+  await pressButton(t('earnings.previous.year'));
+  await captureScreen('earnings-year');
+  await page.getByRole('button', { name: t('earnings.allLessons') }).scrollIntoViewIfNeeded();
+  await captureScreen('earnings-platforms');
+  await pressButton(t('earnings.previous.year'));
+  await captureScreen('earnings-empty-period');
+});
+
+captureScreens('earnings lessons', {}, async ({ page, t, captureScreen, pressButton, openRoute }) => {
+  await openRoute('EarningsLessons', JANUARY);
+  await page.getByRole('button', { name: t('earnings.confirmAll') }).waitFor();
+  await captureScreen('earnings-lessons');
+  await pressButton(/^Amélie/);
+  await captureScreen('lesson-actions-ended');
+  await pressButton(t('common.close'));
+  await pressButton(/^Priya/);
+  await captureScreen('lesson-actions-held');
+  await pressButton(t('common.close'));
+  await openRoute('EarningsLessons', { ...JANUARY, filter: 'toConfirm' });
+  await pressButton(t('earnings.confirmAll'));
+  await captureScreen('earnings-all-confirmed');
+});
+
+captureScreens('unpaid', {}, async ({ t, captureScreen, pressButton, openRoute }) => {
+  await openRoute('Unpaid');
+  await captureScreen('unpaid');
+  await pressButton(t('unpaid.markAllPaid'));
+  await captureScreen('unpaid-empty');
+});
+
+captureScreens('packages', {}, async ({ page, t, captureScreen, pressButton, openRoute }) => {
+  await openRoute('PackageForm', { studentId: 'tom', packageId: 'tom-package1' });
+  await captureScreen('package-form-edit');
+  await pressButton(t('packages.deletePackage'));
+  await captureScreen('package-delete-dialog');
+  await pressButton(t('common.cancel'));
+  await pressButton(t('common.close'));
+  await openRoute('PackageForm', { studentId: 'priya' });
+  await pressButton(t('common.save'));
+  await page.getByRole('alert').first().waitFor();
+  await captureScreen('package-form-error');
+});
+
+captureScreens('prices', {}, async ({ page, t, captureScreen, pressButton, openRoute }) => {
+  await openRoute('LessonPrice', { lessonId: 'amelie-week0' });
+  await captureScreen('lesson-price-usual');
+  await page.getByRole('radio', { name: t('prices.lessonKinds.trial') }).click();
+  await captureScreen('lesson-price-trial');
+  await pressButton(t('common.save'));
+  await page.getByText(t('prices.saved')).waitFor();
+  await openRoute('PriceForm', { studentId: 'amelie' });
+  await page.getByLabel(t('prices.pricePerLesson')).fill('20,50');
+  await captureScreen('price-form');
+});
+
+captureScreens('package and price tabs', {}, async ({ page, t, captureScreen, openRoute }) => {
+  await openRoute('StudentDetail', { studentId: 'tom' });
+  await page.getByRole('tab').nth(3).click();
+  await page.getByText(t('packages.pastPackages')).scrollIntoViewIfNeeded();
+  await captureScreen('package-tab');
+  await page.getByRole('tab').nth(4).click();
+  await captureScreen('prices-tab');
+});
+
+captureScreens(
+  'earnings without prices',
+  { scenario: 'empty' },
+  async ({ captureScreen, openDrawerScreen }) => {
+    await openDrawerScreen('Earnings');
+    await captureScreen('earnings-empty');
+  },
+);
