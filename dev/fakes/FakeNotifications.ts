@@ -1,4 +1,4 @@
-import { makeAutoObservable } from 'mobx';
+import { makeObservable, observable, observableRef, runInAction } from 'mobx';
 import type { PlannedNotification } from '../../src/domain/notification';
 import type { NotificationLabels, NotificationPress, Notifications } from '../../src/services/Notifications';
 import type { Unsubscribe } from '../../src/services/Unsubscribe';
@@ -6,11 +6,15 @@ import type { FakeDependencies } from './FakeDependencies';
 
 /** Keeps iOS's limit by default: a request beyond it evicts the pending notification with the latest trigger. */
 export class FakeNotifications implements Notifications {
-  readonly state = {
-    pendingNotifications: [] as PlannedNotification[],
-    displayedNotifications: [] as PlannedNotification[],
-    canScheduleExactAlarms: true,
-  };
+  readonly state = observable(
+    {
+      pendingNotifications: [] as PlannedNotification[],
+      displayedNotifications: [] as PlannedNotification[],
+      canScheduleExactAlarms: true,
+    },
+    undefined,
+    { deep: false },
+  );
   pendingLimit = 64;
   labels: NotificationLabels | null = null;
   exactAlarmSettingsOpenCount = 0;
@@ -18,42 +22,44 @@ export class FakeNotifications implements Notifications {
   private readonly queuedPresses: NotificationPress[] = [];
 
   constructor(private readonly dependencies: FakeDependencies) {
-    makeAutoObservable<this, 'dependencies' | 'pressListener'>(
-      this,
-      { dependencies: false, pressListener: false },
-      { autoBind: true },
-    );
-    dependencies.clock.subscribeToTicks(this.deliverDueNotifications);
+    makeObservable(this, { labels: observableRef });
+    dependencies.clock.subscribeToTicks(() => this.deliverDueNotifications());
   }
 
   async setLabels(labels: NotificationLabels): Promise<void> {
-    this.labels = labels;
+    runInAction(() => (this.labels = labels));
   }
 
   async listPendingNotifications(): Promise<PlannedNotification[]> {
-    return this.state.pendingNotifications.map((notification) => ({ ...notification }));
+    return this.state.pendingNotifications;
   }
 
   async listDisplayedNotifications(): Promise<PlannedNotification[]> {
-    return this.state.displayedNotifications.map((notification) => ({ ...notification }));
+    return this.state.displayedNotifications;
   }
 
   async scheduleNotification(notification: PlannedNotification): Promise<void> {
     if (notification.triggerTimeMs <= this.dependencies.clock.getNowMs())
       throw new Error("'trigger.timestamp' date must be in the future.");
-    this.state.pendingNotifications = this.state.pendingNotifications
-      .filter(({ id }) => id !== notification.id)
-      .concat(notification)
-      .sort((first, second) => first.triggerTimeMs - second.triggerTimeMs)
-      .slice(0, this.pendingLimit);
+    this.setState({
+      pendingNotifications: this.state.pendingNotifications
+        .filter(({ id }) => id !== notification.id)
+        .concat(notification)
+        .sort((first, second) => first.triggerTimeMs - second.triggerTimeMs)
+        .slice(0, this.pendingLimit),
+    });
   }
 
   async cancelPendingNotifications(notificationIds: string[]): Promise<void> {
-    this.state.pendingNotifications = omitNotifications(this.state.pendingNotifications, notificationIds);
+    this.setState({
+      pendingNotifications: omitNotifications(this.state.pendingNotifications, notificationIds),
+    });
   }
 
   async dismissDisplayedNotifications(notificationIds: string[]): Promise<void> {
-    this.state.displayedNotifications = omitNotifications(this.state.displayedNotifications, notificationIds);
+    this.setState({
+      displayedNotifications: omitNotifications(this.state.displayedNotifications, notificationIds),
+    });
   }
 
   subscribeToPresses(listener: (press: NotificationPress) => void): Unsubscribe {
@@ -73,7 +79,7 @@ export class FakeNotifications implements Notifications {
   }
 
   setCanScheduleExactAlarms(canScheduleExactAlarms: boolean): void {
-    this.state.canScheduleExactAlarms = canScheduleExactAlarms;
+    this.setState({ canScheduleExactAlarms });
   }
 
   /** Without a listener, this is the press that launches the app. */
@@ -86,6 +92,10 @@ export class FakeNotifications implements Notifications {
     else this.queuedPresses.push({ url, action });
   }
 
+  private setState(changes: Partial<FakeNotifications['state']>): void {
+    runInAction(() => Object.assign(this.state, changes));
+  }
+
   private deliverDueNotifications(): void {
     const { clock, permissions } = this.dependencies;
     const { pendingNotifications, displayedNotifications } = this.state;
@@ -95,12 +105,11 @@ export class FakeNotifications implements Notifications {
     if (dueNotifications.length === 0) return;
 
     const dueIds = dueNotifications.map(({ id }) => id);
-    this.state.pendingNotifications = omitNotifications(pendingNotifications, dueIds);
+    this.setState({ pendingNotifications: omitNotifications(pendingNotifications, dueIds) });
     if (permissions.state.notifications !== 'granted') return;
-    this.state.displayedNotifications = [
-      ...omitNotifications(displayedNotifications, dueIds),
-      ...dueNotifications,
-    ];
+    this.setState({
+      displayedNotifications: [...omitNotifications(displayedNotifications, dueIds), ...dueNotifications],
+    });
   }
 }
 

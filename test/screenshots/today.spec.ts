@@ -8,9 +8,6 @@ function setClock(page: Page, time: string) {
 captureScreens('today', {}, async ({ page, t, captureScreen, pressButton }) => {
   await page.getByText('Trial – Noor').waitFor();
   await captureScreen('today');
-  await page.getByText(t('today.tomorrowSummary')).scrollIntoViewIfNeeded();
-  await captureScreen('today-scrolled');
-  await page.getByRole('button', { name: t('common.menu') }).scrollIntoViewIfNeeded();
   await setClock(page, '2027-01-12T11:05');
   await captureScreen('today-between-lessons');
   await setClock(page, '2027-01-12T21:00');
@@ -21,31 +18,43 @@ captureScreens('today', {}, async ({ page, t, captureScreen, pressButton }) => {
   await captureScreen('today-lesson-menu');
 });
 
-captureScreens('today with a failed sync', {}, async ({ page, captureScreen }) => {
+captureScreens('today with a failed sync', {}, async ({ page, t, captureScreen }) => {
+  await page.getByText('Trial – Noor').waitFor();
   await page.evaluate(() => {
     const { calendar, appLifecycle } = window.previewServices;
     calendar.setState({ shouldFailReads: true });
     appLifecycle.reopenApp();
   });
+  await page.getByText(t('schedule.syncFailedTitle')).waitFor();
   await captureScreen('today-sync-failed');
+  await page.getByText(t('today.tomorrowSummary')).evaluate((element) => element.scrollIntoView());
+  await captureScreen('today-scrolled');
 });
 
 captureScreens(
   'today without students',
   { scenario: 'empty' },
-  async ({ captureScreen, openDrawerScreen }) => {
+  async ({ page, t, captureScreen, openDrawerScreen }) => {
+    await page.getByText(t('today.emptyTitle')).waitFor();
     await captureScreen('today-empty');
     await openDrawerScreen('Schedule');
     await captureScreen('schedule-empty');
   },
 );
 
-captureScreens('today without permissions', { scenario: 'permissions-denied' }, async ({ captureScreen }) => {
-  await captureScreen('today-calendar-denied');
-});
+captureScreens(
+  'today without permissions',
+  { scenario: 'permissions-denied' },
+  async ({ page, t, captureScreen }) => {
+    await page.getByText(t('schedule.calendarOffTitle')).waitFor();
+    await captureScreen('today-calendar-denied');
+  },
+);
 
 captureScreens('schedule', {}, async ({ page, t, captureScreen, pressButton, openDrawerScreen }) => {
+  await page.getByText('Trial – Noor').waitFor();
   await openDrawerScreen('Schedule');
+  await page.getByText(t('schedule.dailySummaryHint')).waitFor();
   await captureScreen('schedule');
   await page.getByRole('tab').first().click();
   await captureScreen('schedule-to-confirm');
