@@ -63,7 +63,6 @@ function buildDayEntries({ lessons, formatters }: WidgetSchedule, date: LocalDat
   function toWidgetLesson(lesson: WidgetLessonRow, scheduleText: string): WidgetLesson {
     return {
       studentName: lesson.studentName,
-      startTimeText: formatters.formatTime(lesson.startTimeMs),
       scheduleText,
       url: formatDeepLink({ target: 'briefing', lessonId: lesson.id }),
     };

@@ -10,7 +10,6 @@ export interface AccentColor {
 
 export interface WidgetLesson {
   studentName: string;
-  startTimeText: string;
   /** The time range of an entry's main lesson, or the day and start time of a later one. */
   scheduleText: string;
   url: string;

@@ -1,4 +1,5 @@
-<?xml version="1.0" encoding="UTF-8" standalone="yes"?>
 <resources>
-  <color name="splashscreen_background">#FFFFFF</color>
+  <color name="brand">#17614F</color>
+  <color name="app_background">#F7F4EE</color>
+  <color name="app_accent">#17614F</color>
 </resources>
