@@ -1,5 +1,5 @@
-import { and, asc, eq, gte, inArray, lte, type SQL } from 'drizzle-orm';
-import { addLocalDays, type DateRange, type LocalDate } from '../domain/localDate';
+import { and, asc, eq, gt, gte, inArray, lte, type SQL } from 'drizzle-orm';
+import { addLocalDays, toLocalDate, type DateRange, type LocalDate } from '../domain/localDate';
 import type { DatabaseHandle } from './Database';
 import { lessons } from './schema/lessons';
 import { students } from './schema/students';
@@ -45,4 +45,20 @@ export async function listWidgetLessons(
   const isInRange = and(gte(lessons.localDate, addLocalDays(startDate, -1)), lte(lessons.localDate, endDate));
   const isAfterRange = gte(lessons.localDate, addLocalDays(endDate, 1));
   return [...(await selectLessons(handle, isInRange, -1)), ...(await selectLessons(handle, isAfterRange, 1))];
+}
+
+/** The earliest of the scheduled lessons that have started and not ended. */
+export async function findLessonInProgress(
+  handle: DatabaseHandle,
+  { nowMs }: { nowMs: number },
+): Promise<WidgetLessonRow | null> {
+  const todayDate = toLocalDate(nowMs);
+  const isInProgress = and(
+    inArray(lessons.localDate, [addLocalDays(todayDate, -1), todayDate]),
+    lte(lessons.startTimeMs, nowMs),
+    gt(lessons.endTimeMs, nowMs),
+    eq(lessons.status, 'scheduled'),
+  );
+  const [lesson] = await selectLessons(handle, isInProgress, 1);
+  return lesson ?? null;
 }

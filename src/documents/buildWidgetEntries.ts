@@ -90,6 +90,7 @@ function buildDayEntries({ lessons, formatters }: WidgetSchedule, date: LocalDat
         .slice(0, LATER_LESSON_LIMIT)
         .map((laterLesson) => toWidgetLesson(laterLesson, formatStart(laterLesson))),
       emptyText,
+      todayTimeText: nextLesson && nextLesson.localDate <= date ? formatStart(nextLesson) : null,
       todayCount,
       todayCountText,
       url: lesson?.url ?? TODAY_URL,
@@ -106,6 +107,7 @@ function buildExpiredEntry({ formatters }: WidgetSchedule, startTimeMs: number):
     laterLessons: [],
     emptyText: t('widgets.openToUpdate'),
     shortText: t('widgets.openApp'),
+    todayTimeText: null,
     todayCount: null,
     todayCountText: '',
     url: TODAY_URL,

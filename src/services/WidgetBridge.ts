@@ -26,6 +26,8 @@ export interface WidgetEntry {
   emptyText: string;
   /** One line without a name, for the smallest widgets. */
   shortText: string;
+  /** The start time of `lesson`, or null when it is on a later day. */
+  todayTimeText: string | null;
   /** null in the last entry, which marks the end of the known schedule. */
   todayCount: number | null;
   todayCountText: string;

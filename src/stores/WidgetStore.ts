@@ -1,28 +1,34 @@
 import { Mutex } from 'async-mutex';
+import { startOfMonth } from 'date-fns/startOfMonth';
+import { endOfMonth } from 'date-fns/endOfMonth';
 import { reaction } from 'mobx';
+import { getEarnings } from '../database/earnings';
 import { listWidgetLessons } from '../database/widgetLessons';
 import { getWidgetRange } from '../documents/buildWidgetEntries';
 import { buildWidgetSnapshot } from '../documents/buildWidgetSnapshot';
+import { getAccentColor } from '../documents/getAccentColor';
+import { toLocalDate } from '../domain/localDate';
 import type { Unsubscribe } from '../services/Unsubscribe';
-import type { AccentColor } from '../services/WidgetBridge';
-import { getTheme } from '../ui/theme/themes';
+import { CountdownSynchronizer } from './CountdownSynchronizer';
 import type { RootStore } from './RootStore';
 
 /** Lets the visible screen run its queries first, and merges a burst of writes into one refresh. */
 const REFRESH_DELAY_MS = 300;
 
-/** Keeps the widgets' shared file up to date. */
+/** Keeps the widgets' shared file and the lesson countdown up to date. */
 export class WidgetStore {
   private readonly mutex = new Mutex();
   private writtenJson: string | null = null;
 
   constructor(
-    private readonly stores: Pick<RootStore, 'services' | 'database' | 'clock' | 'settings' | 'lessonTimer'>,
+    private readonly stores: Pick<RootStore, 'services' | 'database' | 'clock' | 'settings' | 'permissions' | 'lessonTimer'>,
   ) {}
 
   start(): Unsubscribe {
-    const { database, clock, settings } = this.stores;
+    const { services, database, clock, settings } = this.stores;
     const unsubscribes = [
+      new CountdownSynchronizer(this.stores).start(),
+      services.widgetBridge.subscribeToShortcutUrls((url) => services.links.openUrl(url).catch(console.warn)),
       reaction(
         () => [database.databaseRevision, clock.todayDate, settings.values],
         () => this.refreshWidgets(),
@@ -43,20 +49,17 @@ export class WidgetStore {
     return this.mutex.runExclusive(() => this.writeChangedSnapshot()).catch(console.warn);
   }
 
-  private getAccentColor(): AccentColor {
-    const { themeName } = this.stores.settings.values;
-    return { light: getTheme(themeName, false).colors.accent, dark: getTheme(themeName, true).colors.accent };
-  }
-
   private async writeChangedSnapshot(): Promise<void> {
     const { services, database, settings } = this.stores;
     const nowMs = services.clock.getNowMs();
+    const monthRange = { startDate: toLocalDate(startOfMonth(nowMs)), endDate: toLocalDate(endOfMonth(nowMs)) };
+    const { currencies } = await database.read((handle) => getEarnings(handle, { ...monthRange, nowMs }));
     const snapshot = buildWidgetSnapshot({
       lessons: await database.read((handle) => listWidgetLessons(handle, getWidgetRange(nowMs))),
-      netAmounts: [],
+      netAmounts: currencies.map(({ currencyCode, earned }) => ({ currencyCode, amountMinorUnits: earned.netMinorUnits })),
       nowMs,
       formatters: settings.getFormatters(),
-      accentColor: this.getAccentColor(),
+      accentColor: getAccentColor(settings.values.themeName),
     });
 
     // iOS limits widget reloads per day, so an unchanged snapshot is not written.
