@@ -17,7 +17,12 @@ interface CountdownInput {
   accentColor: AccentColor;
 }
 
-function selectTimer({ activeTimer, lessonInProgress, lastTimedLessonId, nowMs }: CountdownInput): ActiveTimer | null {
+function selectTimer({
+  activeTimer,
+  lessonInProgress,
+  lastTimedLessonId,
+  nowMs,
+}: CountdownInput): ActiveTimer | null {
   if (activeTimer && getRemainingMs(activeTimer, nowMs) > 0) return activeTimer;
   if (!lessonInProgress || lessonInProgress.id === lastTimedLessonId) return null;
   return { ...createLessonTimer(lessonInProgress, nowMs), studentName: lessonInProgress.studentName };

@@ -115,7 +115,9 @@ describe('the entries', () => {
   });
 
   test('do not change between two boundaries', () => {
-    expect(buildSnapshot({ lessons: [kenji], now: '2027-01-12T11:29' })).toEqual(buildSnapshot({ lessons: [kenji] }));
+    expect(buildSnapshot({ lessons: [kenji], now: '2027-01-12T11:29' })).toEqual(
+      buildSnapshot({ lessons: [kenji] }),
+    );
   });
 
   test('use the interface language', () => {
@@ -145,6 +147,8 @@ describe('the spoken earnings', () => {
   });
 
   test('expire at the start of the next month', () => {
-    expect(buildSnapshot({ now: '2027-01-31T22:00' }).earnings.expiryTimeMs).toBe(Date.parse('2027-02-01T00:00'));
+    expect(buildSnapshot({ now: '2027-01-31T22:00' }).earnings.expiryTimeMs).toBe(
+      Date.parse('2027-02-01T00:00'),
+    );
   });
 });

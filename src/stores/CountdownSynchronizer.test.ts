@@ -18,7 +18,9 @@ async function createContext({ start = '2027-01-12T10:00', status = 'scheduled' 
     startSynchronizer: () => registerCleanup(new CountdownSynchronizer(stores).start()),
     waitForCountdown: (expected) =>
       waitUntil(() =>
-        expect(services.lessonCountdown.state.countdown).toEqual(expected && expect.objectContaining(expected)),
+        expect(services.lessonCountdown.state.countdown).toEqual(
+          expected && expect.objectContaining(expected),
+        ),
       ),
   };
 }
@@ -37,7 +39,9 @@ test('counts down to the end of the lesson when the app opens during it', async 
 });
 
 test('mirrors a timer that starts before its lesson', async () => {
-  const { lesson, lessonTimer, startSynchronizer, waitForCountdown } = await createContext({ start: '2027-01-12T10:30' });
+  const { lesson, lessonTimer, startSynchronizer, waitForCountdown } = await createContext({
+    start: '2027-01-12T10:30',
+  });
   startSynchronizer();
 
   await lessonTimer.startTimer(lesson);
@@ -52,7 +56,10 @@ test('shows a fixed time while the timer is paused', async () => {
 
   await lessonTimer.pauseTimer();
 
-  await waitForCountdown({ statusText: 'Paused', pause: { remainingTimeText: '32:00', elapsedFraction: 0.36 } });
+  await waitForCountdown({
+    statusText: 'Paused',
+    pause: { remainingTimeText: '32:00', elapsedFraction: 0.36 },
+  });
 });
 
 test('ends with the timer although the lesson is still in progress', async () => {
@@ -78,7 +85,9 @@ test('ends when the timer runs out', async () => {
 });
 
 test('ends a countdown that an earlier process left for a cancelled lesson', async () => {
-  const { services, lesson, startSynchronizer, waitForCountdown } = await createContext({ status: 'cancelled' });
+  const { services, lesson, startSynchronizer, waitForCountdown } = await createContext({
+    status: 'cancelled',
+  });
   await services.lessonCountdown.showCountdown({ lessonId: lesson.id });
 
   startSynchronizer();

@@ -1,6 +1,6 @@
 import { Mutex } from 'async-mutex';
 import { reaction } from 'mobx';
-import { findLessonInProgress } from '../database/widgetLessons';
+import { findLessonInProgress, type WidgetLessonRow } from '../database/widgetLessons';
 import { buildCountdown } from '../documents/buildCountdown';
 import { getAccentColor } from '../documents/getAccentColor';
 import type { Countdown } from '../services/LessonCountdown';
@@ -39,28 +39,35 @@ export class CountdownSynchronizer {
     return () => unsubscribes.forEach((unsubscribe) => unsubscribe());
   }
 
-  private refreshCountdown({ isForced }: { isForced: boolean }): Promise<void> {
-    return this.mutex
-      .runExclusive(async () => {
-        const countdown = await this.loadCountdown();
+  private async refreshCountdown({ isForced }: { isForced: boolean }): Promise<void> {
+    const { services, database, clock } = this.stores;
+    const nowMs = services.clock.getNowMs();
+    try {
+      // At startup this query is queued behind the one that loads the timer, so the timer is known afterwards.
+      const lessonInProgress = await database.read((handle) => findLessonInProgress(handle, { nowMs }));
+      await this.mutex.runExclusive(async () => {
+        await this.recordTimedLesson();
+        const countdown = this.getCountdown(lessonInProgress, nowMs);
         const isChanged = JSON.stringify(countdown) !== JSON.stringify(this.appliedCountdown);
-        if (isChanged || (isForced && this.stores.clock.isInForeground)) await this.applyCountdown(countdown);
-      })
-      .catch(console.warn);
+        if (isChanged || (isForced && clock.isInForeground)) await this.applyCountdown(countdown);
+      });
+    } catch (error) {
+      console.warn(error);
+    }
   }
 
-  private async loadCountdown(): Promise<Countdown | null> {
-    const { services, database, settings, lessonTimer } = this.stores;
-    const nowMs = services.clock.getNowMs();
-    const lessonInProgress = await database.read((handle) => findLessonInProgress(handle, { nowMs }));
-
-    // Read after the query, which at startup is queued behind the query that loads the timer.
-    const { activeTimer } = lessonTimer;
-    if (activeTimer && activeTimer.lessonId !== services.deviceStorage.getValue(LAST_TIMED_LESSON_KEY)) {
-      await services.deviceStorage.setValue(LAST_TIMED_LESSON_KEY, activeTimer.lessonId);
+  private async recordTimedLesson(): Promise<void> {
+    const { deviceStorage } = this.stores.services;
+    const lessonId = this.stores.lessonTimer.activeTimer?.lessonId;
+    if (lessonId && lessonId !== deviceStorage.getValue(LAST_TIMED_LESSON_KEY)) {
+      await deviceStorage.setValue(LAST_TIMED_LESSON_KEY, lessonId);
     }
+  }
+
+  private getCountdown(lessonInProgress: WidgetLessonRow | null, nowMs: number): Countdown | null {
+    const { services, settings, lessonTimer } = this.stores;
     return buildCountdown({
-      activeTimer,
+      activeTimer: lessonTimer.activeTimer,
       lessonInProgress,
       lastTimedLessonId: services.deviceStorage.getValue(LAST_TIMED_LESSON_KEY),
       nowMs,

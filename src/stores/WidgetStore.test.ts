@@ -30,7 +30,9 @@ test('follows the theme', async () => {
 
   await stores.settings.updateSettings({ themeName: 'plum' });
 
-  await waitUntil(() => expect(widgetBridge.snapshot.accentColor).toEqual({ light: '#6B3578', dark: '#D8AEE6' }));
+  await waitUntil(() =>
+    expect(widgetBridge.snapshot.accentColor).toEqual({ light: '#6B3578', dark: '#D8AEE6' }),
+  );
 });
 
 test('omits a cancelled lesson', async () => {

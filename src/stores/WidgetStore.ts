@@ -9,6 +9,7 @@ import { buildWidgetSnapshot } from '../documents/buildWidgetSnapshot';
 import { getAccentColor } from '../documents/getAccentColor';
 import { toLocalDate } from '../domain/localDate';
 import type { Unsubscribe } from '../services/Unsubscribe';
+import type { WidgetSnapshot } from '../services/WidgetBridge';
 import { CountdownSynchronizer } from './CountdownSynchronizer';
 import type { RootStore } from './RootStore';
 
@@ -21,7 +22,10 @@ export class WidgetStore {
   private writtenJson: string | null = null;
 
   constructor(
-    private readonly stores: Pick<RootStore, 'services' | 'database' | 'clock' | 'settings' | 'permissions' | 'lessonTimer'>,
+    private readonly stores: Pick<
+      RootStore,
+      'services' | 'database' | 'clock' | 'settings' | 'permissions' | 'lessonTimer'
+    >,
   ) {}
 
   start(): Unsubscribe {
@@ -45,27 +49,37 @@ export class WidgetStore {
   }
 
   /** Writes the snapshot if it has changed. Never rejects; the next call retries a failed write. */
-  refreshWidgets(): Promise<void> {
-    return this.mutex.runExclusive(() => this.writeChangedSnapshot()).catch(console.warn);
+  async refreshWidgets(): Promise<void> {
+    try {
+      const snapshot = await this.loadSnapshot();
+      await this.mutex.runExclusive(() => this.writeChangedSnapshot(snapshot));
+    } catch (error) {
+      console.warn(error);
+    }
   }
 
-  private async writeChangedSnapshot(): Promise<void> {
+  private async loadSnapshot(): Promise<WidgetSnapshot> {
     const { services, database, settings } = this.stores;
     const nowMs = services.clock.getNowMs();
     const monthRange = { startDate: toLocalDate(startOfMonth(nowMs)), endDate: toLocalDate(endOfMonth(nowMs)) };
-    const { currencies } = await database.read((handle) => getEarnings(handle, { ...monthRange, nowMs }));
-    const snapshot = buildWidgetSnapshot({
-      lessons: await database.read((handle) => listWidgetLessons(handle, getWidgetRange(nowMs))),
-      netAmounts: currencies.map(({ currencyCode, earned }) => ({ currencyCode, amountMinorUnits: earned.netMinorUnits })),
+    const { lessons, earnings } = await database.read(async (handle) => ({
+      lessons: await listWidgetLessons(handle, getWidgetRange(nowMs)),
+      earnings: await getEarnings(handle, { ...monthRange, nowMs }),
+    }));
+    return buildWidgetSnapshot({
+      lessons,
+      netAmounts: earnings.currencies.map(({ currencyCode, earned }) => ({ currencyCode, amountMinorUnits: earned.netMinorUnits })),
       nowMs,
       formatters: settings.getFormatters(),
       accentColor: getAccentColor(settings.values.themeName),
     });
+  }
 
-    // iOS limits widget reloads per day, so an unchanged snapshot is not written.
+  /** iOS limits widget reloads per day, so an unchanged snapshot is not written. */
+  private async writeChangedSnapshot(snapshot: WidgetSnapshot): Promise<void> {
     const json = JSON.stringify(snapshot);
     if (json === this.writtenJson) return;
-    await services.widgetBridge.writeSnapshot(snapshot);
+    await this.stores.services.widgetBridge.writeSnapshot(snapshot);
     this.writtenJson = json;
   }
 }
