@@ -37,6 +37,7 @@ async function showNotification(countdown: Countdown): Promise<void> {
       onlyAlertOnce: true,
       ...(!pause && {
         timestamp: endTimeMs,
+        showTimestamp: true,
         showChronometer: true,
         chronometerDirection: 'down',
         timeoutAfter: remainingMs,

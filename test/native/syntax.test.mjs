@@ -18,9 +18,10 @@ const parsers = {
 };
 
 function listErrorLineNumbers(node) {
-  if (!node.hasError) return [];
-  const childLineNumbers = node.children.flatMap(listErrorLineNumbers);
-  return childLineNumbers.length > 0 ? childLineNumbers : [node.startPosition.row + 1];
+  // The Swift grammar reports a missing element in the empty tuple, which is valid.
+  if (!node.hasError || (node.type === 'tuple_expression' && node.text === '()')) return [];
+  const isInnermost = node.isError || !node.children.some((child) => child.hasError);
+  return isInnermost ? [node.startPosition.row + 1] : node.children.flatMap(listErrorLineNumbers);
 }
 
 function checkSyntax(languageName, source) {
@@ -43,6 +44,10 @@ for (const path of listNativeFiles(/\.(xml|plist|entitlements|xcprivacy|storyboa
 
 test('detects an unclosed Swift block', () => {
   assert.notDeepEqual(checkSyntax('swift', 'struct Lesson {\n  let id: String\n'), []);
+});
+
+test('accepts the empty Swift tuple', () => {
+  assert.deepEqual(checkSyntax('swift', 'let result: Result<Void, Error> = .success(())\n'), []);
 });
 
 test('detects an unclosed Kotlin call', () => {
