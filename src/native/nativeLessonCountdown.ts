@@ -1,5 +1,6 @@
 import { Platform } from 'react-native';
 import notifee, { AndroidCategory, AndroidImportance, AndroidVisibility } from 'react-native-notify-kit';
+import { MAX_PAUSE_MS } from '../domain/lessonTimer';
 import type { Countdown, LessonCountdown } from '../services/LessonCountdown';
 import { nativeClock } from './nativeClock';
 import { widgetBridgeModule } from './widgetBridgeModule';
@@ -35,12 +36,12 @@ async function showNotification(countdown: Countdown): Promise<void> {
       ongoing: true,
       autoCancel: false,
       onlyAlertOnce: true,
+      timeoutAfter: pause ? MAX_PAUSE_MS : remainingMs,
       ...(!pause && {
         timestamp: endTimeMs,
         showTimestamp: true,
         showChronometer: true,
         chronometerDirection: 'down',
-        timeoutAfter: remainingMs,
       }),
     },
   });

@@ -94,14 +94,24 @@ test('Info.plist permits the task identifier of expo-background-task', () => {
 });
 
 for (const fileName of ['backup_rules.xml', 'data_extraction_rules.xml']) {
-  test(`${fileName} includes the database and nothing else`, () => {
-    const expectedPaths = listCaptures(readText('src/database/openDatabase.ts'), /DATABASE_FILE_NAME = '(.+)'/g);
+  test(`${fileName} includes only the database and its journal`, () => {
+    const [databaseFileName] = listCaptures(readText('src/database/openDatabase.ts'), /DATABASE_FILE_NAME = '(.+)'/g);
 
     const paths = listAttributeValues(`android/app/src/main/res/xml/${fileName}`, 'include', 'path');
 
-    assert.deepEqual([...new Set(paths)], expectedPaths);
+    assert.deepEqual([...new Set(paths)], [databaseFileName, `${databaseFileName}-journal`]);
   });
 }
+
+test('the backup rules name the directory in which the database is opened', () => {
+  const domains = ['backup_rules.xml', 'data_extraction_rules.xml'].flatMap((fileName) =>
+    listAttributeValues(`android/app/src/main/res/xml/${fileName}`, 'include', 'domain'),
+  );
+
+  // The "file" domain is Context.filesDir, which expo-file-system calls Paths.document.
+  assert.match(readText('src/native/nativeDatabaseFiles.ts'), /location: .*Paths\.document/);
+  assert.deepEqual([...new Set(domains)], ['file']);
+});
 
 test('every notification icon exists', () => {
   const iconNames = listCaptures(adapterSource, /'(ic_\w+)'/g);

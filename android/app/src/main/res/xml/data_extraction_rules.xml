@@ -4,9 +4,11 @@
 -->
 <data-extraction-rules>
   <cloud-backup>
-    <include domain="database" path="lesson-notes.sqlite" />
+    <include domain="file" path="lesson-notes.sqlite" />
+    <include domain="file" path="lesson-notes.sqlite-journal" />
   </cloud-backup>
   <device-transfer>
-    <include domain="database" path="lesson-notes.sqlite" />
+    <include domain="file" path="lesson-notes.sqlite" />
+    <include domain="file" path="lesson-notes.sqlite-journal" />
   </device-transfer>
 </data-extraction-rules>
