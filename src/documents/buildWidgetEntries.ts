@@ -51,9 +51,16 @@ function buildDayEntries({ lessons, formatters }: WidgetSchedule, date: LocalDat
     todayCount === 0 ? t('widgets.noLessonsToday') : t('widgets.todayCount', { count: todayCount });
   const emptyText = t('widgets.noUpcomingLessons');
 
+  // A lesson appears in several entries of a day, and Intl calls are slow on Hermes.
+  const startTextsById = new Map<string, string>();
+
   function formatStart(lesson: WidgetLessonRow): string {
+    const cachedText = startTextsById.get(lesson.id);
+    if (cachedText) return cachedText;
     const time = formatters.formatTime(lesson.startTimeMs);
-    return lesson.localDate > date ? `${formatDay(lesson)} ${time}` : time;
+    const text = lesson.localDate > date ? `${formatDay(lesson)} ${time}` : time;
+    startTextsById.set(lesson.id, text);
+    return text;
   }
 
   function formatDay(lesson: WidgetLessonRow): string {

@@ -65,12 +65,20 @@ describe('on Android', () => {
     expect(await showNotification()).toMatchObject({
       id: 'lesson-countdown',
       data: { url: 'lessonnotes://timer/lesson-1' },
-      android: { ongoing: true, chronometerDirection: 'down', timestamp: NOW_MS + 600_000, timeoutAfter: 600_000 },
+      android: {
+        ongoing: true,
+        chronometerDirection: 'down',
+        timestamp: NOW_MS + 600_000,
+        timeoutAfter: 600_000,
+      },
     });
   });
 
   test('shows the remaining time as text while paused', async () => {
-    const notification = await showNotification({ statusText: 'Paused', pause: { remainingTimeText: '10:00' } });
+    const notification = await showNotification({
+      statusText: 'Paused',
+      pause: { remainingTimeText: '10:00' },
+    });
 
     expect([notification.body, notification.android.showChronometer]).toEqual(['Paused · 10:00', undefined]);
   });

@@ -61,14 +61,20 @@ export class WidgetStore {
   private async loadSnapshot(): Promise<WidgetSnapshot> {
     const { services, database, settings } = this.stores;
     const nowMs = services.clock.getNowMs();
-    const monthRange = { startDate: toLocalDate(startOfMonth(nowMs)), endDate: toLocalDate(endOfMonth(nowMs)) };
+    const monthRange = {
+      startDate: toLocalDate(startOfMonth(nowMs)),
+      endDate: toLocalDate(endOfMonth(nowMs)),
+    };
     const { lessons, earnings } = await database.read(async (handle) => ({
       lessons: await listWidgetLessons(handle, getWidgetRange(nowMs)),
       earnings: await getEarnings(handle, { ...monthRange, nowMs }),
     }));
     return buildWidgetSnapshot({
       lessons,
-      netAmounts: earnings.currencies.map(({ currencyCode, earned }) => ({ currencyCode, amountMinorUnits: earned.netMinorUnits })),
+      netAmounts: earnings.currencies.map(({ currencyCode, earned }) => ({
+        currencyCode,
+        amountMinorUnits: earned.netMinorUnits,
+      })),
       nowMs,
       formatters: settings.getFormatters(),
       accentColor: getAccentColor(settings.values.themeName),

@@ -1,7 +1,13 @@
 import assert from 'node:assert/strict';
 import { basename, dirname } from 'node:path';
 import { test } from 'node:test';
-import { listAttributeValues, listCaptures, listElements, listNativeFiles, readText } from './projectFiles.mjs';
+import {
+  listAttributeValues,
+  listCaptures,
+  listElements,
+  listNativeFiles,
+  readText,
+} from './projectFiles.mjs';
 
 /** The resources that the file defines, as type/name. */
 function listDefinitions(path) {
@@ -24,14 +30,22 @@ function listStringNames(path) {
 for (const directory of ['android/app', 'modules/widget-bridge/android']) {
   test(`${directory} defines every resource that it refers to`, () => {
     const definitions = listNativeFiles(new RegExp(`^${directory}/.*/res/`)).flatMap(listDefinitions);
-    const source = listNativeFiles(new RegExp(`^${directory}/.*\\.(xml|kt)$`)).map(readText).join('\n');
+    const source = listNativeFiles(new RegExp(`^${directory}/.*\\.(xml|kt)$`))
+      .map(readText)
+      .join('\n');
 
-    const references = listCaptures(source, /(?:@|(?<!android\.)\bR\.)((?:string|color|style|drawable|mipmap|layout|xml|id)[/.]\w+)/g)
+    const references = listCaptures(
+      source,
+      /(?:@|(?<!android\.)\bR\.)((?:string|color|style|drawable|mipmap|layout|xml|id)[/.]\w+)/g,
+    )
       .map((reference) => reference.replace('.', '/'))
       // AppCompat defines the abc_ resources.
       .filter((reference) => !reference.includes('/abc_'));
 
-    assert.deepEqual(references.filter((reference) => !definitions.includes(reference)), []);
+    assert.deepEqual(
+      references.filter((reference) => !definitions.includes(reference)),
+      [],
+    );
   });
 
   for (const language of ['es', 'fr']) {

@@ -23,8 +23,13 @@ function listPermissions(manifestPath, { isRemoved }) {
 }
 
 const dependencyNames = Object.keys(JSON.parse(readText('package.json')).dependencies);
-const moduleNames = readdirSync('modules').filter((name) => existsSync(`modules/${name}/expo-module.config.json`));
-const linkedNames = { ios: listLinkedPackages('apple', 'ios'), android: listLinkedPackages('android', 'android') };
+const moduleNames = readdirSync('modules').filter((name) =>
+  existsSync(`modules/${name}/expo-module.config.json`),
+);
+const linkedNames = {
+  ios: listLinkedPackages('apple', 'ios'),
+  android: listLinkedPackages('android', 'android'),
+};
 
 for (const platform of ['ios', 'android']) {
   test(`every dependency and local module with ${platform} code is linked`, () => {
@@ -35,7 +40,10 @@ for (const platform of ['ios', 'android']) {
       ...moduleNames.filter((name) => hasNativeCode(`modules/${name}`)),
     ];
 
-    assert.deepEqual(expectedNames.filter((name) => !linkedNames[platform].includes(name)), []);
+    assert.deepEqual(
+      expectedNames.filter((name) => !linkedNames[platform].includes(name)),
+      [],
+    );
   });
 }
 
@@ -48,7 +56,10 @@ for (const moduleName of moduleNames) {
     ];
     const paths = listNativeFiles(new RegExp(`^modules/${moduleName}/`));
 
-    assert.deepEqual(expectedSuffixes.filter((suffix) => !paths.some((path) => path.endsWith(suffix))), []);
+    assert.deepEqual(
+      expectedSuffixes.filter((suffix) => !paths.some((path) => path.endsWith(suffix))),
+      [],
+    );
   });
 }
 
@@ -66,11 +77,16 @@ test('the release manifest keeps only the permissions that the app declares', ()
     ...listPermissions('android/app/src/release/AndroidManifest.xml', { isRemoved: true }),
   ];
 
-  assert.deepEqual(libraryPermissions.filter((permission) => !handledPermissions.includes(permission)), []);
+  assert.deepEqual(
+    libraryPermissions.filter((permission) => !handledPermissions.includes(permission)),
+    [],
+  );
 });
 
 test('the release manifest removes INTERNET', () => {
-  const removedPermissions = listPermissions('android/app/src/release/AndroidManifest.xml', { isRemoved: true });
+  const removedPermissions = listPermissions('android/app/src/release/AndroidManifest.xml', {
+    isRemoved: true,
+  });
 
   assert.ok(removedPermissions.includes('android.permission.INTERNET'));
 });

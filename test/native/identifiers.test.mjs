@@ -7,7 +7,9 @@ import { listAttributeValues, listCaptures, listNativeFiles, readPlist, readText
 const MANIFEST_PATH = 'android/app/src/main/AndroidManifest.xml';
 const appPlist = readPlist('ios/LessonNotes/Info.plist');
 const appEntitlements = readPlist('ios/LessonNotes/LessonNotes.entitlements');
-const nativeSource = listNativeFiles(/\.(swift|kt|xml)$/).map(readText).join('\n');
+const nativeSource = listNativeFiles(/\.(swift|kt|xml)$/)
+  .map(readText)
+  .join('\n');
 const adapterSource = readdirSync('src/native')
   .filter((fileName) => !fileName.includes('.test.'))
   .map((fileName) => readText(`src/native/${fileName}`))
@@ -36,7 +38,10 @@ for (const targetName of ['LessonNotes', 'LessonNotesWidgets']) {
       ...entitlements['com.apple.security.application-groups'],
     ];
 
-    assert.deepEqual(appGroups.map(expandSettings), [`group.${bundleIdentifier}`, `group.${bundleIdentifier}`]);
+    assert.deepEqual(appGroups.map(expandSettings), [
+      `group.${bundleIdentifier}`,
+      `group.${bundleIdentifier}`,
+    ]);
   });
 }
 
@@ -46,13 +51,19 @@ test('both iCloud entitlements name the same container', () => {
     ...appEntitlements['com.apple.developer.ubiquity-container-identifiers'],
   ];
 
-  assert.deepEqual(containers.map(expandSettings), [`iCloud.${bundleIdentifier}`, `iCloud.${bundleIdentifier}`]);
+  assert.deepEqual(containers.map(expandSettings), [
+    `iCloud.${bundleIdentifier}`,
+    `iCloud.${bundleIdentifier}`,
+  ]);
 });
 
 test('native code names no other app group or iCloud container', () => {
   const identifiers = [...nativeSource.matchAll(/"(?:group|iCloud)\.([\w.-]+)"/g)].map((match) => match[1]);
 
-  assert.deepEqual(identifiers.filter((identifier) => identifier !== bundleIdentifier), []);
+  assert.deepEqual(
+    identifiers.filter((identifier) => identifier !== bundleIdentifier),
+    [],
+  );
 });
 
 test('both platforms have the version of package.json', () => {
@@ -74,14 +85,24 @@ test('both platforms register the URL scheme of the deep links', () => {
 test('every deep link in native code is valid', () => {
   const urls = listCaptures(nativeSource, /"((?!http)\w+:\/\/[^"]*)"/g);
 
-  assert.deepEqual(urls.filter((url) => parseDeepLink(url) === null), []);
+  assert.deepEqual(
+    urls.filter((url) => parseDeepLink(url) === null),
+    [],
+  );
 });
 
 test('the launcher shortcuts use an action that the manifest handles', () => {
   const handledActions = listAttributeValues(MANIFEST_PATH, 'action', 'android:name');
-  const actions = listAttributeValues('android/app/src/main/res/xml/shortcuts.xml', 'intent', 'android:action');
+  const actions = listAttributeValues(
+    'android/app/src/main/res/xml/shortcuts.xml',
+    'intent',
+    'android:action',
+  );
 
-  assert.deepEqual(actions.map((action) => handledActions.includes(action)), [true, true, true]);
+  assert.deepEqual(
+    actions.map((action) => handledActions.includes(action)),
+    [true, true, true],
+  );
 });
 
 test('Info.plist permits the task identifier of expo-background-task', () => {
@@ -95,7 +116,10 @@ test('Info.plist permits the task identifier of expo-background-task', () => {
 
 for (const fileName of ['backup_rules.xml', 'data_extraction_rules.xml']) {
   test(`${fileName} includes only the database and its journal`, () => {
-    const [databaseFileName] = listCaptures(readText('src/database/openDatabase.ts'), /DATABASE_FILE_NAME = '(.+)'/g);
+    const [databaseFileName] = listCaptures(
+      readText('src/database/openDatabase.ts'),
+      /DATABASE_FILE_NAME = '(.+)'/g,
+    );
 
     const paths = listAttributeValues(`android/app/src/main/res/xml/${fileName}`, 'include', 'path');
 
@@ -116,28 +140,44 @@ test('the backup rules name the directory in which the database is opened', () =
 test('every notification icon exists', () => {
   const iconNames = listCaptures(adapterSource, /'(ic_\w+)'/g);
 
-  assert.deepEqual(iconNames.filter((name) => !existsSync(`android/app/src/main/res/drawable/${name}.xml`)), []);
+  assert.deepEqual(
+    iconNames.filter((name) => !existsSync(`android/app/src/main/res/drawable/${name}.xml`)),
+    [],
+  );
 });
 
 test('every native module that an adapter requires is defined', () => {
   const definedNames = listCaptures(nativeSource, /\bName\("(\w+)"\)/g);
   const requiredNames = listCaptures(adapterSource, /requireNativeModule(?:<\w+>)?\('(\w+)'\)/g);
 
-  assert.deepEqual(requiredNames.filter((name) => !definedNames.includes(name)), []);
+  assert.deepEqual(
+    requiredNames.filter((name) => !definedNames.includes(name)),
+    [],
+  );
 });
 
 test('Swift and Kotlin decode only fields that the TypeScript types declare', () => {
   const typeSource = readText('src/services/WidgetBridge.ts') + readText('src/services/LessonCountdown.ts');
   const declaredNames = listCaptures(typeSource, /(\w+): /g);
-  const modelSource = listNativeFiles(/(WidgetSnapshot|LessonActivityAttributes)\.(swift|kt)$/).map(readText).join('\n');
+  const modelSource = listNativeFiles(/(WidgetSnapshot|LessonActivityAttributes)\.(swift|kt)$/)
+    .map(readText)
+    .join('\n');
 
-  const decodedNames = [...listCaptures(modelSource, /^ {2}let (\w+):/gm), ...listCaptures(modelSource, /json\.\w+\("(\w+)"\)/g)];
+  const decodedNames = [
+    ...listCaptures(modelSource, /^ {2}let (\w+):/gm),
+    ...listCaptures(modelSource, /json\.\w+\("(\w+)"\)/g),
+  ];
 
-  assert.deepEqual(decodedNames.filter((name) => !declaredNames.includes(name)), []);
+  assert.deepEqual(
+    decodedNames.filter((name) => !declaredNames.includes(name)),
+    [],
+  );
 });
 
 test('no native file mentions the template', () => {
-  const paths = listNativeFiles(/(?<!\.png|\.jar)$/).filter((path) => /hello ?(world|app)/i.test(path + readText(path)));
+  const paths = listNativeFiles(/(?<!\.png|\.jar)$/).filter((path) =>
+    /hello ?(world|app)/i.test(path + readText(path)),
+  );
 
   assert.deepEqual(paths, []);
 });

@@ -5,7 +5,15 @@ import plist from 'plist';
 
 /** The files under ios, android and modules that git does not ignore. */
 export function listNativeFiles(pathPattern) {
-  const gitArguments = ['ls-files', '--cached', '--others', '--exclude-standard', 'ios', 'android', 'modules'];
+  const gitArguments = [
+    'ls-files',
+    '--cached',
+    '--others',
+    '--exclude-standard',
+    'ios',
+    'android',
+    'modules',
+  ];
   return execFileSync('git', gitArguments, { encoding: 'utf8' })
     .split('\n')
     .filter((path) => pathPattern.test(path) && existsSync(path));

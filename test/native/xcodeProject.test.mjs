@@ -37,7 +37,10 @@ function listStringKeys(path) {
 }
 
 test('every file of the project exists', () => {
-  assert.deepEqual([...pathsById.values()].filter((path) => !existsSync(path)), []);
+  assert.deepEqual(
+    [...pathsById.values()].filter((path) => !existsSync(path)),
+    [],
+  );
 });
 
 test('the app compiles every Swift file outside the widget directory', () => {
@@ -47,7 +50,9 @@ test('the app compiles every Swift file outside the widget directory', () => {
 });
 
 test('the extension compiles its own and the shared Swift files', () => {
-  const expectedPaths = listNativeFiles(/^(ios\/LessonNotesWidgets|modules\/widget-bridge\/ios\/Shared)\/.*\.swift$/).sort();
+  const expectedPaths = listNativeFiles(
+    /^(ios\/LessonNotesWidgets|modules\/widget-bridge\/ios\/Shared)\/.*\.swift$/,
+  ).sort();
 
   assert.deepEqual(listPhasePaths('LessonNotesWidgets', 'PBXSourcesBuildPhase'), expectedPaths);
 });
@@ -61,7 +66,9 @@ test('the app embeds the extension', () => {
 test('the app bundles every strings file and the privacy manifest', () => {
   const resourcePaths = listPhasePaths('LessonNotes', 'PBXResourcesBuildPhase');
 
-  const missingPaths = listNativeFiles(/^ios\/.*\.(strings|xcprivacy)$/).filter((path) => !resourcePaths.includes(path));
+  const missingPaths = listNativeFiles(/^ios\/.*\.(strings|xcprivacy)$/).filter(
+    (path) => !resourcePaths.includes(path),
+  );
 
   assert.deepEqual(missingPaths, []);
 });
@@ -76,13 +83,18 @@ for (const targetName of ['LessonNotes', 'LessonNotesWidgets']) {
 
 for (const language of appPlist.CFBundleLocalizations) {
   test(`every permission text has a translation in ${language}`, () => {
-    const expectedKeys = Object.keys(appPlist).filter((key) => key.endsWith('UsageDescription')).sort();
+    const expectedKeys = Object.keys(appPlist)
+      .filter((key) => key.endsWith('UsageDescription'))
+      .sort();
 
     assert.deepEqual(listStringKeys(`ios/LessonNotes/${language}.lproj/InfoPlist.strings`), expectedKeys);
   });
 
   test(`every shortcut phrase has a translation in ${language}`, () => {
-    const expectedKeys = listCaptures(readText('ios/LessonNotes/LessonIntents.swift'), /"([^"\n]*)\\\(\.applicationName\)"/g)
+    const expectedKeys = listCaptures(
+      readText('ios/LessonNotes/LessonIntents.swift'),
+      /"([^"\n]*)\\\(\.applicationName\)"/g,
+    )
       .map((prefix) => `${prefix}\${applicationName}`)
       .sort();
 
@@ -90,8 +102,11 @@ for (const language of appPlist.CFBundleLocalizations) {
   });
 
   test(`every localized Swift string has a translation in ${language}`, () => {
-    const source = listNativeFiles(/^ios\/.*\.swift$/).map(readText).join('\n');
-    const literalPattern = /(?:localized: |shortTitle: |StringResource = |DisplayName\(|\.description\()"(.+?)"/g;
+    const source = listNativeFiles(/^ios\/.*\.swift$/)
+      .map(readText)
+      .join('\n');
+    const literalPattern =
+      /(?:localized: |shortTitle: |StringResource = |DisplayName\(|\.description\()"(.+?)"/g;
     const expectedKeys = [...new Set(listCaptures(source, literalPattern))].sort();
 
     assert.deepEqual(listStringKeys(`ios/Shared/${language}.lproj/Localizable.strings`), expectedKeys);
