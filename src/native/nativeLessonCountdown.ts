@@ -1,5 +1,6 @@
 import { Platform } from 'react-native';
 import notifee, { AndroidCategory, AndroidImportance, AndroidVisibility } from 'react-native-notify-kit';
+import { html } from '../documents/html';
 import { MAX_PAUSE_MS } from '../domain/lessonTimer';
 import type { Countdown, LessonCountdown } from '../services/LessonCountdown';
 import { nativeClock } from './nativeClock';
@@ -23,7 +24,8 @@ async function showNotification(countdown: Countdown): Promise<void> {
   });
   await notifee.displayNotification({
     id: NOTIFICATION_ID,
-    title: countdown.studentName,
+    // The library parses the title as HTML.
+    title: html`${countdown.studentName}`.markup,
     body: pause ? `${countdown.statusText} · ${pause.remainingTimeText}` : countdown.statusText,
     data: { url: countdown.url },
     android: {

@@ -1,4 +1,5 @@
 import { insertLesson, insertPriceRecord, insertStudent } from '../../test/builders';
+import { registerCleanup } from '../../test/cleanup';
 import { createTestContext } from '../../test/createTestContext';
 import { silenceWarnings } from '../../test/silenceWarnings';
 import { waitUntil } from '../../test/waitUntil';
@@ -9,14 +10,15 @@ async function createContext() {
   return {
     ...context,
     student,
+    startWidgetStore: () => registerCleanup(context.stores.widgets.start()),
     widgetBridge: context.services.widgetBridge,
     addLesson: (overrides) => insertLesson(context.database, { studentId: student.id, ...overrides }),
   };
 }
 
 test('writes the snapshot again after a lesson is added', async () => {
-  const { widgetBridge, addLesson, startStores, stores } = await createContext();
-  startStores();
+  const { widgetBridge, addLesson, startWidgetStore, stores } = await createContext();
+  startWidgetStore();
   await stores.widgets.refreshWidgets();
 
   await addLesson({ start: '2027-01-12T15:00', source: 'app' });
@@ -25,8 +27,8 @@ test('writes the snapshot again after a lesson is added', async () => {
 });
 
 test('follows the theme', async () => {
-  const { widgetBridge, startStores, stores } = await createContext();
-  startStores();
+  const { widgetBridge, startWidgetStore, stores } = await createContext();
+  startWidgetStore();
 
   await stores.settings.updateSettings({ themeName: 'plum' });
 
@@ -87,10 +89,10 @@ test('retries a failed write on the next refresh', async () => {
 });
 
 test('opens the link of a voice shortcut that launched the app', async () => {
-  const { widgetBridge, services, startStores } = await createContext();
+  const { widgetBridge, services, startWidgetStore } = await createContext();
   widgetBridge.runShortcut('lessonnotes://new-note');
 
-  startStores();
+  startWidgetStore();
 
   expect(services.links.openedUrls).toEqual(['lessonnotes://new-note']);
 });
