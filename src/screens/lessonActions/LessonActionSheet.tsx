@@ -19,6 +19,7 @@ import { IconTile } from '../../ui/IconTile';
 import { ListRow } from '../../ui/ListRow';
 import { QueryView } from '../../ui/QueryView';
 import { Sheet } from '../../ui/Sheet';
+import { useLessonScheduleActions } from '../calendar/useLessonScheduleActions';
 import { useTogglePaid } from './useTogglePaid';
 import { LessonStatusCard } from './LessonStatusCard';
 import { formatChargeSubtitle } from './useChargeSubtitle';
@@ -81,6 +82,7 @@ export const LessonActionSheet = observer(function LessonActionSheet({
   const { clock } = useStores();
   const { confirmLesson } = useConfirmLessons();
   const listLessonActions = useLessonActions(lesson, lesson.endTimeMs <= clock.minuteStartMs);
+  const listScheduleActions = useLessonScheduleActions();
   const query = useLiveQuery(findLessonCharge, { lessonId: lesson.id });
   // The sheet is presented at its final height.
   if (query.status === 'loading') return null;
@@ -109,7 +111,7 @@ export const LessonActionSheet = observer(function LessonActionSheet({
                   }
                 />
                 <ListCard>
-                  {listLessonActions(charge).map((action) => (
+                  {[...listLessonActions(charge), ...listScheduleActions(lesson)].map((action) => (
                     <ListRow
                       key={action.label}
                       title={action.label}
