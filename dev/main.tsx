@@ -6,6 +6,7 @@ import { createPreviewServices, type PreviewServices } from './browser/createPre
 import { emulateFontScale } from './browser/emulateFontScale';
 import { parsePreviewOptions } from './browser/previewOptions';
 import { showPhoneFrame } from './browser/showPhoneFrame';
+import { trackDatabaseActivity } from './browser/trackDatabaseActivity';
 import { FakeDialogView } from './fakes/FakeDialogView';
 import { Panel } from './panel/Panel';
 
@@ -14,6 +15,7 @@ declare global {
     /** Lets the Chromium tests drive the fakes and open a route. */
     previewServices: PreviewServices;
     previewNavigation: typeof navigationRef;
+    getDatabaseIdleMs: () => number;
   }
 }
 
@@ -26,6 +28,7 @@ async function startPreview(rootElement: HTMLElement): Promise<void> {
   const services = await createPreviewServices(options);
   window.previewServices = services;
   window.previewNavigation = navigationRef;
+  window.getDatabaseIdleMs = trackDatabaseActivity(services.databaseFiles);
   document.documentElement.lang = options.languageTag;
   if (options.fontScale !== 1) emulateFontScale(options.fontScale);
 

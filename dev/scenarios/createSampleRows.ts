@@ -33,6 +33,7 @@ const COMMISSION_BASIS_POINTS: Partial<Record<TeachingPlatform, number>> = {
 
 export function formatSampleEventTitle({ name, platform }: SampleStudent): string {
   if (platform === 'preply') return `${name} - Preply lesson`;
+  if (platform === 'verbling') return `Verbling lesson with ${name}`;
   return platform === 'italki' ? `italki Lesson: English - ${name}` : `Lesson with ${name}`;
 }
 

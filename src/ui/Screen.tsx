@@ -65,6 +65,7 @@ export function ScreenScrollView({ contentContainerStyle, ...props }: ScrollView
   const footerHeight = useContext(FooterHeightContext);
   return (
     <KeyboardAwareScrollView
+      tabIndex={0}
       bottomOffset={footerHeight + spacing.lg}
       keyboardShouldPersistTaps="handled"
       {...props}
@@ -79,6 +80,7 @@ export function ScreenList<Item>({ contentContainerStyle, ...props }: FlatListPr
   return (
     <FlatList
       keyboardShouldPersistTaps="handled"
+      tabIndex={0}
       automaticallyAdjustKeyboardInsets
       ListHeaderComponentStyle={styles.listHeader}
       {...props}

@@ -67,7 +67,9 @@ export function ScreenHeader(props: ScreenHeaderProps): ReactElement {
           </Text>
         )}
       </Column>
-      <Row style={[styles.side, styles.actions]}>{actions}</Row>
+      <View style={styles.side}>
+        <Row style={styles.actions}>{actions}</Row>
+      </View>
     </Row>
   );
 }

@@ -3,7 +3,7 @@ import type { Page } from '@playwright/test';
 import { getTranslator, type Translate } from '../../src/i18n/translator';
 import { expect, openPreview, test } from '../previewPage';
 
-const SETTLE_DURATION_MS = 450;
+const SETTLE_DURATION_MS = 300;
 
 const VARIANTS = {
   light: { language: 'en', locale: 'en-GB', colorScheme: 'light', width: 390, height: 844 },
@@ -68,6 +68,7 @@ export function captureScreens(
         openDrawerScreen: (routeName) => openRoute('Main', { screen: routeName }),
         async captureScreen(name) {
           await page.waitForTimeout(SETTLE_DURATION_MS);
+          await page.waitForFunction((idleMs) => window.getDatabaseIdleMs() > idleMs, SETTLE_DURATION_MS);
           await page.screenshot({ path: `screenshots/${variantName}/${name}.png` });
           if (variantName === 'light') await checkAccessibility(page, name);
         },
