@@ -1,4 +1,5 @@
 import { wrap } from 'comlink';
+import type { SharedFile } from '../../src/services/Sharing';
 import { FakeBackupStore, type FakeDatabaseFiles } from '../fakes/FakeBackupStore';
 import { selectBrowserFile } from './selectBrowserFile';
 import type { SqliteWorker } from './sqliteWorker';
@@ -7,6 +8,11 @@ export interface BrowserStorage {
   databaseFiles: FakeDatabaseFiles;
   backupStore: FakeBackupStore;
   deleteAllFiles(): Promise<void>;
+}
+
+async function downloadFile({ fileName, mimeType, contents }: SharedFile): Promise<void> {
+  const href = URL.createObjectURL(new Blob([contents as BlobPart], { type: mimeType }));
+  Object.assign(document.createElement('a'), { href, download: fileName }).click();
 }
 
 /** SQLite files in the browser's origin private file system. */
@@ -43,5 +49,6 @@ export function createBrowserStorage(): BrowserStorage {
 
   const backupStore = new FakeBackupStore(databaseFiles);
   backupStore.filePicker.selectFile = selectBrowserFile;
+  backupStore.sharing.shareFile = downloadFile;
   return { databaseFiles, backupStore, deleteAllFiles: () => worker.deleteAllFiles() };
 }

@@ -4,11 +4,12 @@ import { shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
 import { BACKUP_MIME_TYPE, type BackupStore } from '../services/BackupStore';
 import { cloudBackupStorage } from './cloudBackupStorage';
-import { directoryBackupStorage } from './directoryBackupStorage';
+import { createDirectoryBackupStorage } from './createDirectoryBackupStorage';
 import { getDatabaseFile } from './nativeDatabaseFiles';
+import { nativeDeviceStorage } from './nativeDeviceStorage';
 
 export const nativeBackupStore: BackupStore = {
-  ...(Platform.OS === 'ios' ? cloudBackupStorage : directoryBackupStorage),
+  ...(Platform.OS === 'ios' ? cloudBackupStorage : createDirectoryBackupStorage(nativeDeviceStorage)),
 
   shareFile: (path) => shareAsync(getDatabaseFile(path).uri, { mimeType: BACKUP_MIME_TYPE }),
 

@@ -1,6 +1,6 @@
 import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import Share from 'lucide-react-native/icons/share';
-import Trash from 'lucide-react-native/icons/trash-2';
+import Trash from 'lucide-react-native/icons/trash';
 import { observer } from 'mobx-react-lite';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
