@@ -13,9 +13,12 @@ async function setStoreCondition(page: Page, condition: string, location = 'clou
   );
 }
 
-captureScreens('backups', {}, async ({ page, t, captureScreen, pressButton, openRoute }) => {
+captureScreens('backups', {}, async ({ page, t, captureScreen, pressButton }) => {
   const dailyRows = page.getByRole('button', { name: t('backups.kinds.automatic') });
-  await openRoute('Backups');
+  await pressButton(t('common.menu'));
+  await page.getByText(t('backups.status.cloud')).waitFor();
+  await captureScreen('backups-drawer');
+  await pressButton(t('backups.status.cloud'));
   for (const rowIndex of [0, 1, 2]) {
     await dailyRows.nth(rowIndex).waitFor();
     await page.evaluate(
@@ -23,6 +26,7 @@ captureScreens('backups', {}, async ({ page, t, captureScreen, pressButton, open
       DAY_MS - 2_220_000,
     );
   }
+  await dailyRows.nth(3).waitFor();
   await captureScreen('backups');
 
   await dailyRows.first().click();
@@ -33,6 +37,7 @@ captureScreens('backups', {}, async ({ page, t, captureScreen, pressButton, open
   await pressButton(t('common.cancel'));
 
   await setStoreCondition(page, 'signedOut');
+  await page.getByText(t('backups.status.local')).waitFor();
   await captureScreen('backups-signed-out');
   await setStoreCondition(page, 'full');
   await pressButton(t('backups.backUpNow'));

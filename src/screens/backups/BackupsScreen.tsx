@@ -39,6 +39,8 @@ const BackupListHeader = observer(function BackupListHeader({
   const exportBackup = useExportBackup();
   const chooseDirectory = useChooseDirectory();
   const { latestBackup, listStatus } = backups;
+  const { isOnboardingComplete } = settings.values;
+  const { location } = services.backupStore;
   const hasBackups = backups.backups.length > 0;
 
   return (
@@ -49,18 +51,18 @@ const BackupListHeader = observer(function BackupListHeader({
       {listStatus === 'ready' && !hasBackups && (
         <EmptyState
           illustration="cloud"
-          title={t('backups.emptyTitle')}
-          message={t('backups.emptyMessage')}
+          title={t(isOnboardingComplete ? 'backups.emptyTitle' : 'backups.noneFound')}
+          message={t(isOnboardingComplete ? 'backups.emptyMessage' : `backups.noneFoundHints.${location}`)}
         />
       )}
       <ListCard>
-        {services.backupStore.location === 'directory' && (
+        {location === 'directory' && (
           <BackupDirectoryRow
             isChosen={backups.storeProblem !== 'noDirectory'}
             onPress={chooseDirectory.run}
           />
         )}
-        {settings.values.isOnboardingComplete && (
+        {isOnboardingComplete && (
           <ListRow
             title={t('backups.exportFile')}
             subtitle={t('backups.exportHint')}
