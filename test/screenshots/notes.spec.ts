@@ -19,9 +19,11 @@ captureScreens('timer', {}, async ({ page, t, captureScreen, openRoute, pressBut
     page.evaluate((ms) => window.previewServices.clock.advanceTime(ms), seconds * 1000);
   await openRoute('LessonTimer', { lessonId: 'lucia-week0' });
   await page.getByRole('checkbox').first().click();
+  await page.getByRole('checkbox', { checked: true }).waitFor();
   await advanceSeconds(14);
   await captureScreen('timer');
   await pressButton(t('timer.pause'));
+  await page.getByRole('button', { name: t('timer.resume') }).waitFor();
   await captureScreen('timer-paused');
   await pressButton(t('timer.resume'));
   await page.getByRole('button', { name: t('timer.pause') }).waitFor();
@@ -34,6 +36,7 @@ captureScreens('timer', {}, async ({ page, t, captureScreen, openRoute, pressBut
 captureScreens('note editor', {}, async ({ page, t, captureScreen, openRoute, pressButton }) => {
   const getField = (name) => page.getByRole('textbox', { name: t(`common.noteFields.${name}`) });
   await openRoute('NoteEditor', { lessonId: 'lucia-week0' });
+  await getField('coveredText').waitFor();
   await captureScreen('note-empty');
   await pressButton(t('note.sameAsPlanned'));
   await page.getByRole('checkbox').nth(0).click();
@@ -42,6 +45,9 @@ captureScreens('note editor', {}, async ({ page, t, captureScreen, openRoute, pr
   await getField('homeworkText').fill('Workbook page 14');
   await page.getByText(t('note.draftStatus.saved')).waitFor();
   await captureScreen('note-filled');
+  await page.getByRole('radio', { name: t('common.lessonStatus.noShow') }).click();
+  await captureScreen('note-no-show');
+  await page.getByRole('radio', { name: t('common.lessonStatus.held') }).click();
   await pressButton(t('note.moreTags'));
   await pressButton(t('note.newTag'));
   await captureScreen('note-new-tag');
@@ -51,6 +57,7 @@ captureScreens('note editor', {}, async ({ page, t, captureScreen, openRoute, pr
   await captureScreen('note-too-long');
   await getField('planText').fill('');
   await pressButton(t('common.save'));
+  await page.getByText(t('note.saved')).waitFor();
   await captureScreen('note-saved');
 
   await openRoute('NoteEditor', { lessonId: 'lucia-week-1' });

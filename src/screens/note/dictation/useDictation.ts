@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { StoredErrorTag } from '../../../database/errorTags';
 import { DICTATION_CUES } from '../../../domain/dictationCues';
@@ -42,11 +42,13 @@ export function useDictation({ locales, errorTags, isEnabled }: DictationOptions
       .map((errorTag) => ({ id: errorTag.id, label: getErrorTagLabel(translate, errorTag) })),
   );
 
-  async function startListening(): Promise<void> {
+  // A string compares by value, so a refreshed tag query does not restart the recognition.
+  const labelLines = spokenTags.map(({ label }) => label).join('\n');
+  const startListening = useCallback(async () => {
     if (!localeTag) return;
-    const phrases = [...spokenTags.map(({ label }) => label), ...Object.values(DICTATION_CUES).flat()];
+    const phrases = [...(labelLines.match(/.+/g) ?? []), ...Object.values(DICTATION_CUES).flat()];
     await session.startListening({ localeTag, contextualStrings: [...new Set(phrases)] });
-  }
+  }, [labelLines, localeTag, session]);
 
   function sortTranscript(): NoteContent {
     const content = sortDictation(session.text, spokenTags);
@@ -54,11 +56,10 @@ export function useDictation({ locales, errorTags, isEnabled }: DictationOptions
     return content;
   }
 
-  const startListeningInEffect = useEffectEvent(startListening);
   useEffect(() => {
-    if (isEnabled) void startListeningInEffect();
+    if (isEnabled) void startListening();
     return () => void session.stopListening();
-  }, [isEnabled, localeTag, session]);
+  }, [isEnabled, session, startListening]);
 
   useEffect(() => {
     if (!isInForeground) void session.stopListening();
