@@ -1,4 +1,5 @@
 import { hasCancelledPrefix, removeCancelledPrefix, type CalendarEvent } from '../calendarEvent';
+import { indexByKey } from '../indexByKey';
 import { getMinuteOfDay } from '../localDate';
 
 function getWeeklySlotKey({ calendarId, title, originalStartTimeMs, startTimeMs }: CalendarEvent): string {
@@ -14,16 +15,18 @@ function restoreSeriesIds(events: CalendarEvent[]): CalendarEvent[] {
 
   const regularOccurrences = events.filter((event) => event.seriesId !== null && !event.isDetached);
   const knownSeriesIds = new Set(regularOccurrences.map((event) => event.seriesId));
-  const seriesIdsBySlot = new Map(
-    regularOccurrences
-      .filter((event) => titles.has(event.title))
-      .map((event) => [getWeeklySlotKey(event), event.seriesId]),
+  const occurrencesBySlot = indexByKey(
+    regularOccurrences.filter((event) => titles.has(event.title)),
+    getWeeklySlotKey,
   );
-  return events.map((event) =>
-    hasUnknownSeries(event) && !knownSeriesIds.has(event.seriesId)
-      ? { ...event, seriesId: seriesIdsBySlot.get(getWeeklySlotKey(event)) ?? event.seriesId }
-      : event,
-  );
+
+  return events.map((event) => {
+    if (!hasUnknownSeries(event) || knownSeriesIds.has(event.seriesId)) return event;
+    const [seriesId, ...otherSeriesIds] = new Set(
+      occurrencesBySlot.get(getWeeklySlotKey(event))?.map((occurrence) => occurrence.seriesId),
+    );
+    return seriesId && otherSeriesIds.length === 0 ? { ...event, seriesId } : event;
+  });
 }
 
 /** Skips all-day events, and marks those whose title has a cancelled prefix. */

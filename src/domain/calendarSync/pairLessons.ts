@@ -7,6 +7,7 @@ import {
   isConfirmedCancellation,
   isInSpan,
   type LinkedEvent,
+  type ReadCoverage,
   type SyncInput,
   type SyncLesson,
 } from './syncModel';
@@ -18,7 +19,7 @@ const MAX_DETACHED_MOVE_MS = 14 * DAY_MS;
 interface PairingPass {
   getLessonKey: (lesson: SyncLesson) => string | number | null;
   getEventKey: (event: LinkedEvent) => string | number | null;
-  isPair: (lesson: SyncLesson, event: LinkedEvent) => boolean;
+  isPair: (lesson: SyncLesson, event: LinkedEvent, coverage: ReadCoverage | null) => boolean;
 }
 
 export function hasSameTitle({ eventTitle }: SyncLesson, { title }: LinkedEvent): boolean {
@@ -85,11 +86,14 @@ const PAIRING_PASSES: PairingPass[] = [
     ...BY_OCCURRENCE,
     isPair: (lesson, event) => lesson.eventStatus !== 'missing' && hasSameStart(lesson, event),
   },
-  // Detached with a new id on iOS.
+  // Detached with a new id on iOS, from a slot that the read shows to be vacated.
   {
     getLessonKey: (lesson) => (lesson.eventSeriesId === null ? null : lesson.originalStartTimeMs),
     getEventKey: (event) => (event.isDetached ? event.originalStartTimeMs : null),
-    isPair: (lesson, event) => lesson.calendarId === event.calendarId && hasSameSubject(lesson, event),
+    isPair: (lesson, event, coverage) =>
+      isInSpan(getEventStartTime(lesson), coverage) &&
+      lesson.calendarId === event.calendarId &&
+      hasSameSubject(lesson, event),
   },
   // The id changed. A slot can hold a cancelled and an active event, so equal statuses pair first.
   {
@@ -146,7 +150,7 @@ export function pairLessons(
     lessonsByKey.delete(null);
     for (const event of unpairedEvents) {
       for (const lesson of lessonsByKey.get(getEventKey(event)) ?? [])
-        if (isPair(lesson, event)) addPair(lesson, event);
+        if (isPair(lesson, event, coverage)) addPair(lesson, event);
     }
   }
 

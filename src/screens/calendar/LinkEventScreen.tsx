@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { findLinkOptions, type LinkOptions, type LinkTargetId } from '../../database/eventRules';
 import { createStudents } from '../../database/students';
 import { getRuleKey, RULE_SCOPES, type RuleScope } from '../../domain/eventRules';
+import { extractTitleName } from '../../domain/extractTitleName';
 import { StudentLimitError } from '../../domain/studentLimit';
 import { useAsyncAction } from '../../stores/useAsyncAction';
 import { useLiveQuery } from '../../stores/useLiveQuery';
@@ -79,7 +80,7 @@ export const LinkEventScreen = observer(function LinkEventScreen({
         </EventCard>
         <StudentChoiceList
           options={linkOptions}
-          proposedName={null}
+          proposedName={extractTitleName(target.title, settings.values.tutorName)?.name ?? null}
           onSelect={(student) => submit.run(async () => student)}
           onCreate={(name) => submit.run(() => createStudent(name))}
         />
