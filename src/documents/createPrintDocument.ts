@@ -33,12 +33,12 @@ function createBaseStyleSheet(colors: ThemeColors): string {
     h1, h2, .serif { font-family: Fraunces-SemiBold, Fraunces, Georgia, 'Noto Serif', serif; font-weight: 600; }
     h1 { margin: 2pt 0 4pt; font-size: 27pt; line-height: 1.2; }
     h2 { margin-bottom: 6pt; font-size: 14pt; break-after: avoid; }
-    header { padding: 22pt 24pt; border-radius: 12pt; background: ${colors.accent}; color: ${colors.onAccent}; }
+    header { padding: 18pt 22pt; border-radius: 12pt; background: ${colors.accent}; color: ${colors.onAccent}; }
     header .details { display: flex; flex-wrap: wrap; justify-content: space-between; }
-    section { margin-top: 20pt; }
+    section { margin-top: 16pt; }
     table { width: 100%; border-collapse: collapse; }
     tr { break-inside: avoid; }
-    td, th { padding: 6pt 0; text-align: left; vertical-align: top; }
+    td, th { padding: 4pt 0; text-align: left; vertical-align: top; }
     .ruled td { border-top: 0.75pt solid ${colors.border}; }
     .secondary, th { color: ${colors.textSecondary}; }
     .date { width: 78pt; color: ${colors.textSecondary}; white-space: nowrap; }

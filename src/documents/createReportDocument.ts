@@ -7,11 +7,11 @@ import { html, type Html } from './html';
 
 function createStyleSheet(colors: ThemeColors): string {
   return `
-    .statistics { display: flex; padding-bottom: 18pt; border-bottom: 0.75pt solid ${colors.border}; text-align: center; }
+    .statistics { display: flex; padding-bottom: 14pt; border-bottom: 0.75pt solid ${colors.border}; text-align: center; }
     .statistics div, .trends section { flex: 1; }
     .statistics .serif { font-size: 21pt; line-height: 1.25; }
     .trends { display: flex; gap: 32pt; break-inside: avoid; }
-    .trends td { padding: 4pt 0; vertical-align: middle; }
+    .trends td { padding: 3pt 0; vertical-align: middle; }
     .trends .number { width: 1%; padding-left: 10pt; }
     .caption { margin: -5pt 0 5pt; font-size: 8.5pt; }
     .change { padding: 2pt 8pt; border-radius: 10pt; background: ${colors.accentMuted}; color: ${colors.accent}; font-size: 9.5pt; font-weight: 600; }

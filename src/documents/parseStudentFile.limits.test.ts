@@ -42,6 +42,11 @@ test.each([
     () => createWorkbook({ Students: '<row r="99999999999"></row>' }),
     { reason: 'unreadable' },
   ],
+  [
+    'a student after 20,000 blank rows',
+    () => Buffer.from(`name\nAna${'\n'.repeat(20_000)}Tom`),
+    { reason: 'tooManyRows' },
+  ],
   ['a truncated workbook', () => workbookBytes.subarray(0, 900), { reason: 'unreadable' }],
   ['a binary file', () => readFileSync('assets/fonts/Fraunces-SemiBold.ttf'), { reason: 'unreadable' }],
   ['an empty file', () => new Uint8Array(), { reason: 'noRows' }],
@@ -59,6 +64,12 @@ test.each([
   ],
 ])('refuses %s', async (_description, createBytes, problem) => {
   await expect(parseStudentFile(createBytes(), 'EUR')).rejects.toMatchObject({ problem });
+});
+
+test('ignores a million blank rows after the last student', async () => {
+  const fileBytes = Buffer.from(`name,price\nAna,30\n${',\r\n'.repeat(1_000_000)}`);
+
+  expect((await parseStudentFile(fileBytes, 'EUR')).students).toHaveLength(1);
 });
 
 function mutateBytes(bytes: Uint8Array, mutations: [number, number][]) {

@@ -26,6 +26,7 @@ async function chooseFile({ page, pressButton }: CaptureContext, buttonName: str
 
 captureScreens('messages', {}, async ({ page, t, captureScreen, openRoute }) => {
   await openRoute('MessagePreview', { kind: 'followUp', lessonId: 'lucia-week-1' });
+  await page.getByRole('textbox', { name: t('messages.text') }).waitFor();
   await captureScreen('message-follow-up');
   await openRoute('MessagePreview', { kind: 'winBack', studentId: 'marco' });
   await captureScreen('message-win-back');
@@ -37,10 +38,13 @@ captureScreens('messages', {}, async ({ page, t, captureScreen, openRoute }) => 
   await page.getByRole('radio', { name: 'FR' }).click();
   await page.getByRole('textbox', { name: t('messages.text') }).pressSequentially(' ');
   await captureScreen('message-renewal-edited');
+  await page.getByRole('radio', { name: 'ES', exact: true }).click();
+  await captureScreen('message-edits-kept');
 });
 
 captureScreens('report', {}, async ({ page, t, captureScreen, openRoute, pressButton }) => {
   await openRoute('Report', { studentId: 'lucia' });
+  await page.getByRole('button', { name: t('report.sharePdf') }).waitFor();
   await captureScreen('report');
   await page.getByText(/The PDF lists|El PDF incluye|Le PDF reprend/).scrollIntoViewIfNeeded();
   await captureScreen('report-end');
@@ -52,8 +56,9 @@ captureScreens('report', {}, async ({ page, t, captureScreen, openRoute, pressBu
   await captureScreen('report-empty-range');
 });
 
-captureScreens('daily summary', {}, async ({ captureScreen, openRoute }) => {
+captureScreens('daily summary', {}, async ({ page, t, captureScreen, openRoute }) => {
   await openRoute('DailySummary', { date: '2027-01-12' });
+  await page.getByRole('button', { name: t('dailySummary.print') }).waitFor();
   await captureScreen('daily-summary');
   await openRoute('DailySummary', { date: '2028-01-01' });
   await captureScreen('daily-summary-empty');

@@ -10,6 +10,11 @@ const DELIMITERS = ['\t', ';', ',', '|'];
 const SEPARATOR_HINT_PATTERN = /^"?sep=(.)"?[,;\t]*\n/i;
 const MAX_SAMPLE_SIZE_BYTES = 32 * 1024;
 const SAMPLE_REPETITION_COUNT = 4;
+const HEADER_SEARCH_CHARACTER_COUNT = 16 * 1024;
+// Excel can pad an export with a million blank rows or 16,384 columns, which take minutes to parse without a JIT.
+const MAX_ROW_NUMBER = 20_000;
+const MAX_COLUMN_COUNT = 500;
+const CONTENT_PATTERN = /[^\s,;|"]/;
 
 function decodeText(fileBytes: Uint8Array): string {
   // The sample is bounded because chardet needs a minute for 5 MB without a JIT. It repeats a short file because
@@ -32,12 +37,17 @@ function parseRows(text: string, delimiter: string, maxRowCount: number): Parsed
   Papa.parse<string[]>(text, {
     delimiter,
     newline: '\n',
-    step({ data, errors }, parser) {
+    step({ data, errors, meta }, parser) {
       rowNumber += 1;
-      const cells = data.map((cell) => cell.trim());
+      const cells = data.slice(0, MAX_COLUMN_COUNT).map((cell) => cell.trim());
       if (errors.length > 0) result.malformedRowNumber = rowNumber;
       else if (cells.some(hasContent)) result.rows.push({ rowNumber, cells });
-      if (errors.length > 0 || result.rows.length >= maxRowCount) parser.abort();
+
+      const isLastRow = rowNumber === MAX_ROW_NUMBER;
+      if (isLastRow && CONTENT_PATTERN.test(text.slice(meta.cursor))) {
+        throw new StudentFileError({ reason: 'tooManyRows' });
+      }
+      if (isLastRow || errors.length > 0 || result.rows.length >= maxRowCount) parser.abort();
     },
   });
   return result;
@@ -60,7 +70,7 @@ export function readDelimitedText(fileBytes: Uint8Array): Table {
   // Excel hides the hint line, so it has no row number.
   const [hintLine = '', hintedDelimiter] = SEPARATOR_HINT_PATTERN.exec(fileText) ?? [];
   const text = fileText.slice(hintLine.length);
-  const delimiter = hintedDelimiter ?? selectDelimiter(text);
+  const delimiter = hintedDelimiter ?? selectDelimiter(text.slice(0, HEADER_SEARCH_CHARACTER_COUNT));
   const { rows, malformedRowNumber } = parseRows(text, delimiter, MAX_TABLE_ROW_COUNT + 1);
   if (malformedRowNumber !== null && findHeader(rows)) {
     throw new StudentFileError({ reason: 'unbalancedQuote', rowNumber: malformedRowNumber });

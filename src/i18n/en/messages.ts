@@ -44,7 +44,8 @@ export const messages = {
     closing: 'Let me know whenever suits you. I really enjoy our lessons!',
   },
   paymentReminder: {
-    opening: 'I hope you’re well. Just a friendly reminder that {{total}} is still to pay for our lessons.',
+    opening:
+      'I hope you’re well. Just a friendly reminder that {{total}} is still outstanding for our lessons.',
     closing:
       'Could you send it when you have a moment? If you already have, please ignore this message. Thank you!',
   },

@@ -10,5 +10,5 @@ export const statement = {
   package_other: 'Package of {{count}} lessons',
   total: 'Total to pay',
   closing: 'Thank you for learning with me. If you’ve already paid, please ignore this statement.',
-  nothingOwed: 'This student has no amount left to pay.',
+  nothingOwed: 'This student has nothing left to pay.',
 };

@@ -28,7 +28,7 @@ export const studentImport = {
     unbalancedQuote: 'Row {{rowNumber}} has a stray quotation mark. Remove it and save the file again.',
     repeatedColumn: 'Two columns mean the same thing: {{headers}}. Rename or remove one.',
   },
-  ignoredColumns: 'Not imported: {{headers}}',
+  ignoredColumns: 'Columns left out: {{headers}}',
   rowGroups: 'Rows',
   groups: {
     new: 'New',
@@ -36,7 +36,7 @@ export const studentImport = {
     invalid: 'Problems',
   },
   groupHints: {
-    new: 'Check that each price and commission was read as you meant it.',
+    new: 'Check the prices and commissions.',
     duplicate: 'These rows are left out, and nobody’s details change.',
     invalid: 'These rows are left out. Correct them and import the file again: nobody is added twice.',
   },
@@ -44,7 +44,7 @@ export const studentImport = {
   noName: 'No name',
   noPrice: 'No price',
   commission: '{{percent}} commission',
-  willBeArchived: 'Archive',
+  willBeArchived: 'To archive',
   alreadyAdded: 'Already in your notebook',
   repeatsRow: 'Same name as row {{rowNumber}}',
   rowProblems: {

@@ -31,7 +31,7 @@ export const studentImport: typeof english = {
       'La fila {{rowNumber}} tiene unas comillas sueltas. Quítalas y guarda de nuevo el archivo.',
     repeatedColumn: 'Dos columnas significan lo mismo: {{headers}}. Cambia el título de una o elimínala.',
   },
-  ignoredColumns: 'No se importa: {{headers}}',
+  ignoredColumns: 'Columnas omitidas: {{headers}}',
   rowGroups: 'Filas',
   groups: {
     new: 'Por añadir',
@@ -39,7 +39,7 @@ export const studentImport: typeof english = {
     invalid: 'Con errores',
   },
   groupHints: {
-    new: 'Comprueba que cada precio y cada comisión se han leído bien.',
+    new: 'Revisa los precios y las comisiones.',
     duplicate: 'Estas filas se omiten y no cambian los datos de nadie.',
     invalid: 'Estas filas se omiten. Corrígelas e importa de nuevo el archivo: nadie se añade dos veces.',
   },

@@ -34,7 +34,7 @@ export const studentImport: typeof english = {
       'La ligne {{rowNumber}} contient un guillemet isolé. Supprimez-le et enregistrez à nouveau le fichier.',
     repeatedColumn: 'Deux colonnes ont le même sens\u00a0: {{headers}}. Renommez-en une ou supprimez-la.',
   },
-  ignoredColumns: 'Non importé\u00a0: {{headers}}',
+  ignoredColumns: 'Colonnes ignorées\u00a0: {{headers}}',
   rowGroups: 'Lignes',
   groups: {
     new: 'À ajouter',
@@ -42,7 +42,7 @@ export const studentImport: typeof english = {
     invalid: 'À corriger',
   },
   groupHints: {
-    new: 'Vérifiez que chaque prix et chaque commission ont été bien lus.',
+    new: 'Vérifiez les prix et les commissions.',
     duplicate: 'Ces lignes sont ignorées et ne modifient aucune fiche.',
     invalid:
       'Ces lignes sont ignorées. Corrigez-les et réimportez le fichier\u00a0: personne n’est ajouté deux fois.',
@@ -51,7 +51,7 @@ export const studentImport: typeof english = {
   noName: 'Sans nom',
   noPrice: 'Sans prix',
   commission: '{{percent}} de commission',
-  willBeArchived: 'Archive',
+  willBeArchived: 'À archiver',
   alreadyAdded: 'Déjà dans votre carnet',
   repeatsRow: 'Même nom qu’à la ligne {{rowNumber}}',
   rowProblems: {

@@ -106,6 +106,11 @@ export const MessageEditor = observer(function MessageEditor({
           </Row>
           <LanguageSwitch value={language} onChange={setLanguage} />
         </Row>
+        {!isEdited && editedLanguages.length > 0 && (
+          <Text role="alert" variant="secondary" color="warning">
+            {t('messages.editsKept', { languages: editedLanguages.join(', ').toUpperCase() })}
+          </Text>
+        )}
         <Card style={styles.fill}>
           <TextInput
             multiline
@@ -116,9 +121,7 @@ export const MessageEditor = observer(function MessageEditor({
           />
         </Card>
         <Text variant="caption" color="textSecondary" isCentered>
-          {!isEdited && editedLanguages.length > 0
-            ? t('messages.editsKept', { languages: editedLanguages.join(', ').toUpperCase() })
-            : t('messages.hint')}
+          {t('messages.hint')}
         </Text>
       </ScreenScrollView>
     </Screen>
