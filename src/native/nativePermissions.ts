@@ -1,3 +1,4 @@
+import { getCalendarPermissions, requestCalendarPermissions, type PermissionResponse } from 'expo-calendar';
 import { Platform } from 'react-native';
 import {
   check,
@@ -9,26 +10,25 @@ import {
   type Permission,
   type PermissionStatus as SystemStatus,
 } from 'react-native-permissions';
-import type { PermissionName, Permissions, PermissionStatus } from '../services/Permissions';
-
-function listSystemPermissions(name: Exclude<PermissionName, 'notifications'>): Permission[] {
-  const { IOS, ANDROID } = PERMISSIONS;
-  if (name === 'calendar') {
-    return Platform.OS === 'ios' ? [IOS.CALENDARS] : [ANDROID.READ_CALENDAR, ANDROID.WRITE_CALENDAR];
-  }
-  return Platform.OS === 'ios' ? [IOS.MICROPHONE, IOS.SPEECH_RECOGNITION] : [ANDROID.RECORD_AUDIO];
-}
+import type { Permissions, PermissionStatus } from '../services/Permissions';
 
 function toPermissionStatus(systemStatus: SystemStatus): PermissionStatus {
   if (systemStatus === 'granted') return 'granted';
   return systemStatus === 'denied' ? 'requestable' : 'blocked';
 }
 
+function toCalendarStatus({ granted, canAskAgain }: PermissionResponse): PermissionStatus {
+  if (granted) return 'granted';
+  return canAskAgain ? 'requestable' : 'blocked';
+}
+
 /** Stops at the first permission that is not granted, so that a refusal shows no second prompt. */
-async function resolvePermissions(
-  permissions: Permission[],
+async function resolveMicrophoneStatus(
   resolvePermission: (permission: Permission) => Promise<SystemStatus>,
 ): Promise<PermissionStatus> {
+  const { IOS, ANDROID } = PERMISSIONS;
+  const permissions =
+    Platform.OS === 'ios' ? [IOS.MICROPHONE, IOS.SPEECH_RECOGNITION] : [ANDROID.RECORD_AUDIO];
   for (const permission of permissions) {
     const status = toPermissionStatus(await resolvePermission(permission));
     if (status !== 'granted') return status;
@@ -38,13 +38,15 @@ async function resolvePermissions(
 
 export const nativePermissions: Permissions = {
   async getStatus(name) {
-    if (name === 'notifications') return toPermissionStatus((await checkNotifications()).status);
-    return resolvePermissions(listSystemPermissions(name), check);
+    if (name === 'calendar') return toCalendarStatus(await getCalendarPermissions());
+    if (name === 'microphone') return resolveMicrophoneStatus(check);
+    return toPermissionStatus((await checkNotifications()).status);
   },
   async requestPermission(name) {
-    if (name === 'notifications')
-      return toPermissionStatus((await requestNotifications(['alert', 'sound'])).status);
-    return resolvePermissions(listSystemPermissions(name), request);
+    // On iOS, a grant through another library's EKEventStore may not reach expo-calendar's until the next launch.
+    if (name === 'calendar') return toCalendarStatus(await requestCalendarPermissions());
+    if (name === 'microphone') return resolveMicrophoneStatus(request);
+    return toPermissionStatus((await requestNotifications(['alert', 'sound'])).status);
   },
   openSystemSettings: () => openSettings('application'),
 };
