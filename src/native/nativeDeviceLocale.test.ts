@@ -1,8 +1,9 @@
+import { getCountry } from 'react-native-localize';
 import { nativeDeviceLocale } from './nativeDeviceLocale';
 
 jest.mock('react-native-localize', () => ({
   getLocales: () => [{ languageCode: 'ca' }, { languageCode: 'es' }],
-  getCountry: () => 'ES',
+  getCountry: jest.fn(() => 'ES'),
   getCurrencies: () => ['EUR'],
   uses24HourClock: () => true,
   getTimeZone: () => 'Europe/Madrid',
@@ -16,4 +17,10 @@ test('maps the locale settings with the languages in order of preference', () =>
     uses24HourClock: true,
     timeZone: 'Europe/Madrid',
   });
+});
+
+test('reports Latin America with the region code that Intl knows', () => {
+  getCountry.mockReturnValueOnce('UN');
+
+  expect(nativeDeviceLocale.getLocaleSettings().regionCode).toBe('419');
 });
