@@ -90,3 +90,10 @@ test('the release manifest removes INTERNET', () => {
 
   assert.ok(removedPermissions.includes('android.permission.INTERNET'));
 });
+
+// Android 12 and earlier give SQLite no temporary directory, so a large sort or transaction fails with an I/O error.
+test('op-sqlite keeps temporary data in memory', () => {
+  const { sqliteFlags } = JSON.parse(readText('package.json'))['op-sqlite'];
+
+  assert.match(sqliteFlags, /-DSQLITE_TEMP_STORE=2/);
+});
