@@ -5,8 +5,6 @@ import type { TeachingPlatform } from '../domain/platform';
 import type { DatabaseHandle } from './Database';
 import { matchEffectivePrice } from './effectivePrice';
 import { lessons } from './schema/lessons';
-import { priceRecords } from './schema/money';
-import { students } from './schema/students';
 
 /** What a row or header shows of a lesson. */
 export interface LessonSummary {
@@ -29,30 +27,63 @@ interface SummaryFilter {
   limit?: number;
 }
 
-export function selectLessonSummaries(
+type SummaryRow = [
+  string,
+  string,
+  string,
+  TeachingPlatform | null,
+  number,
+  number,
+  LocalDate,
+  LessonStatus,
+  number,
+  number,
+  LessonSummary['source'],
+];
+
+function toLessonSummary(row: SummaryRow): LessonSummary {
+  const [
+    id,
+    studentId,
+    studentName,
+    platform,
+    startTimeMs,
+    endTimeMs,
+    localDate,
+    status,
+    isCharged,
+    isNoteResolved,
+    source,
+  ] = row;
+  return {
+    id,
+    studentId,
+    studentName,
+    platform,
+    startTimeMs,
+    endTimeMs,
+    localDate,
+    status,
+    isCharged: isCharged === 1,
+    isNoteResolved: isNoteResolved === 1,
+    source,
+  };
+}
+
+/** Written in SQL, because Today runs it three times and the query builder costs more than the query. */
+export async function selectLessonSummaries(
   handle: DatabaseHandle,
-  { condition, order = asc(lessons.startTimeMs), limit = -1 }: SummaryFilter,
+  { condition = sql`true`, order = asc(lessons.startTimeMs), limit = -1 }: SummaryFilter,
 ): Promise<LessonSummary[]> {
-  return handle
-    .select({
-      id: lessons.id,
-      studentId: lessons.studentId,
-      studentName: students.name,
-      platform: priceRecords.platform,
-      startTimeMs: lessons.startTimeMs,
-      endTimeMs: lessons.endTimeMs,
-      localDate: lessons.localDate,
-      status: lessons.status,
-      isCharged: lessons.isCharged,
-      isNoteResolved: lessons.isNoteResolved,
-      source: lessons.source,
-    })
-    .from(lessons)
-    .innerJoin(students, eq(students.id, lessons.studentId))
-    .leftJoin(priceRecords, matchEffectivePrice(lessons.studentId, lessons.localDate))
-    .where(condition)
-    .orderBy(order)
-    .limit(limit);
+  const rows = await handle.values<SummaryRow>(sql`
+    select lessons.id, lessons.student_id, students.name, price_records.platform, lessons.start_time_ms,
+      lessons.end_time_ms, lessons.local_date, lessons.status, lessons.is_charged, lessons.is_note_resolved,
+      lessons.source
+    from lessons
+    join students on students.id = lessons.student_id
+    left join price_records on ${matchEffectivePrice(lessons.studentId, lessons.localDate)}
+    where ${condition} order by ${order} limit ${limit}`);
+  return rows.map(toLessonSummary);
 }
 
 export async function findLessonSummary(

@@ -1,5 +1,7 @@
 import { insertLesson, insertNote, insertPackage, insertStudent } from '../../test/builders';
 import { createTestContext, TEST_TIME } from '../../test/createTestContext';
+import { interceptStorageCalls } from '../../test/interceptStorageCalls';
+import { openDatabase } from './openDatabase';
 import { resolveDeepLink } from './resolveDeepLink';
 import { getTodayData } from './today';
 
@@ -17,7 +19,24 @@ async function createStudentContext() {
   };
 }
 
+async function countTodayStatements(scenario) {
+  const { services } = await createTestContext({ scenario });
+  const statements = [];
+  interceptStorageCalls(services, (statement) => statements.push(statement));
+  const database = await openDatabase(services.databaseFiles);
+  const initialCount = statements.length;
+  await database.read((handle) =>
+    getTodayData(handle, { nowMs: Date.parse(TEST_TIME), needingNoteLimit: 3 }),
+  );
+  await database.close();
+  return statements.length - initialCount;
+}
+
 describe('getTodayData', () => {
+  test('runs the same number of statements for a larger data set', async () => {
+    expect(await countTodayStatements('one-year')).toBe(await countTodayStatements('working-day'));
+  });
+
   test('includes yesterday’s lesson while it runs past midnight', async () => {
     const { addLesson, readToday } = await createStudentContext();
     await addLesson('2027-01-12T23:30', { id: 'late' });

@@ -14,13 +14,14 @@ async function createCalendarContext() {
     startTimeMs: Date.parse('2027-01-12T15:00'),
     endTimeMs: Date.parse('2027-01-12T16:00'),
   });
+  await context.services.backgroundTasks.registerDailyTask(() => runDailyTask(context.services));
   return context;
 }
 
 test('schedules the reminder of a new calendar event while the app is closed', async () => {
   const { services } = await createCalendarContext();
 
-  await runDailyTask(services);
+  await services.backgroundTasks.runDailyTask();
 
   expect(services.notifications.state.pendingNotifications[0].title).toBe('Lucía Ortega at 15:00');
 });
@@ -29,7 +30,7 @@ test('writes the widget file with the synced lesson', async () => {
   const { services } = await createCalendarContext();
   const writeSpy = jest.spyOn(services.widgetBridge, 'writeSnapshot');
 
-  await runDailyTask(services);
+  await services.backgroundTasks.runDailyTask();
 
   expect(writeSpy).toHaveBeenCalledWith(expect.objectContaining({ todayCount: 1 }));
 });
@@ -37,7 +38,7 @@ test('writes the widget file with the synced lesson', async () => {
 test('makes the daily backup', async () => {
   const { services, stores } = await createCalendarContext();
 
-  await runDailyTask(services);
+  await services.backgroundTasks.runDailyTask();
 
   await stores.backups.refreshBackups();
   expect(stores.backups.backups).toMatchObject([{ kind: 'automatic' }]);
@@ -47,7 +48,7 @@ test('uses the connection of the running app and leaves it open', async () => {
   const { services } = await createCalendarContext();
   const { rootStore, releaseRootStore } = await acquireRootStore(services);
 
-  await runDailyTask(services);
+  await services.backgroundTasks.runDailyTask();
 
   expect(rootStore.database.databaseRevision).toBe(1);
   await expect(insertStudent(rootStore.database)).resolves.toBeDefined();

@@ -35,6 +35,6 @@ export const today = {
   noStudentsTitle: 'Start with your students',
   findStudentsMessage: 'Pick them from your calendar, and their lessons appear here.',
   findStudents: 'Find my students',
-  addStudentMessage: 'Add a student to plan lessons and write notes.',
+  addStudentMessage: 'Then plan lessons and write notes.',
   addStudent: 'Add a student',
 };

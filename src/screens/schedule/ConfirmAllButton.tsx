@@ -14,5 +14,7 @@ export function ConfirmAllButton({ onPress }: { onPress: () => unknown }): React
   );
 }
 
-// The heading keeps the same height with and without the button.
-const styles = StyleSheet.create({ container: { marginVertical: -6, marginRight: -spacing.sm } });
+// The margins offset the button's padding, so that its label aligns with the heading's text.
+const styles = StyleSheet.create({
+  container: { marginVertical: -6, marginLeft: -14, marginRight: -spacing.sm },
+});

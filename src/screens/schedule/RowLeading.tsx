@@ -1,16 +1,15 @@
 import type { ComponentProps, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 import type { AgendaItem } from '../../database/schedule';
 import { countMinutesBetween } from '../../domain/agenda';
 import { useFormatters } from '../../stores/useFormatters';
 import { Avatar } from '../../ui/Avatar';
 import { Column } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
+import { useIsCompactLayout } from './useIsCompactLayout';
 
 const MAX_FONT_SCALE = 1.3;
-/** Below this window width, relative to the text size, the name needs the avatar's space. */
-const MIN_WIDTH_WITH_AVATAR = 350;
 
 interface RowLeadingProps {
   item: AgendaItem;
@@ -21,7 +20,7 @@ interface RowLeadingProps {
 export function RowLeading({ item: { startTimeMs, endTimeMs }, student }: RowLeadingProps): ReactElement {
   const { t } = useTranslation();
   const { formatTime } = useFormatters();
-  const { width, fontScale } = useWindowDimensions();
+  const isCompact = useIsCompactLayout();
   return (
     <>
       <Column style={styles.time}>
@@ -32,9 +31,9 @@ export function RowLeading({ item: { startTimeMs, endTimeMs }, student }: RowLea
           {t('common.minutes', { minutes: countMinutesBetween(startTimeMs, endTimeMs) })}
         </Text>
       </Column>
-      {width / fontScale >= MIN_WIDTH_WITH_AVATAR && <Avatar student={student} />}
+      {!isCompact && <Avatar student={student} />}
     </>
   );
 }
 
-const styles = StyleSheet.create({ time: { minWidth: 46 } });
+const styles = StyleSheet.create({ time: { minWidth: 44 } });

@@ -19,8 +19,9 @@ export function WrappingRow({ minContentWidth, actions, children }: WrappingRowP
   );
 }
 
+// The row takes over the content's bottom padding, so the spacing is even on one line and on two.
 const styles = StyleSheet.create({
-  row: { justifyContent: 'flex-end', rowGap: 0 },
-  content: { flexGrow: 1, flexShrink: 1 },
-  actions: { paddingVertical: spacing.sm },
+  row: { justifyContent: 'flex-end', rowGap: 0, paddingBottom: spacing.md },
+  content: { flexGrow: 1, flexShrink: 1, marginBottom: -spacing.md },
+  actions: { paddingTop: spacing.md },
 });

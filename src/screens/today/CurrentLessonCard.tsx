@@ -12,6 +12,7 @@ import { Button } from '../../ui/Button';
 import { ProgressBar } from '../../ui/ProgressBar';
 import { Column, Row } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
+import { useIsCompactLayout } from '../schedule/useIsCompactLayout';
 import { FeaturedLessonCard } from './FeaturedLessonCard';
 
 interface CurrentLessonCardProps {
@@ -24,10 +25,11 @@ export function CurrentLessonCard({ lesson, nowMs, hasActiveTimer }: CurrentLess
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatDuration } = useFormatters();
+  const isCompact = useIsCompactLayout();
   const { id: lessonId, startTimeMs, endTimeMs } = lesson;
 
   return (
-    <FeaturedLessonCard lesson={lesson} badge={<Badge label={t('today.now')} tone="accent" />}>
+    <FeaturedLessonCard lesson={lesson} badge={!isCompact && <Badge label={t('today.now')} tone="accent" />}>
       <Column gap="sm">
         <ProgressBar
           fraction={(nowMs - startTimeMs) / (endTimeMs - startTimeMs)}

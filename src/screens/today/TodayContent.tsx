@@ -10,6 +10,7 @@ import { useFormatters } from '../../stores/useFormatters';
 import { useStores } from '../../stores/useStores';
 import { Banner } from '../../ui/Banner';
 import { SectionHeading } from '../../ui/SectionHeading';
+import { Column } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 import { spacing } from '../../ui/theme/tokens';
 import { LessonActionSheet } from '../lessonActions/LessonActionSheet';
@@ -51,19 +52,21 @@ export const TodayContent = observer(function TodayContent({
 
   return (
     <>
-      {!hasLessonCard && banners.length === 0 && <CoverSpacer />}
-      {currentLessons.map((lesson) => (
-        <CurrentLessonCard
-          key={lesson.id}
-          lesson={lesson}
-          nowMs={nowMs}
-          hasActiveTimer={lessonTimer.activeTimer?.lessonId === lesson.id}
-        />
-      ))}
-      {nextLesson && currentLessons.length === 0 && <NextLessonCard lesson={nextLesson} nowMs={nowMs} />}
-      {banners.map((banner, index) => (
-        <Banner key={banner.title} {...banner} isRaised={index === 0 && !hasLessonCard} />
-      ))}
+      <Column gap="md">
+        {!hasLessonCard && banners.length === 0 && <CoverSpacer />}
+        {currentLessons.map((lesson) => (
+          <CurrentLessonCard
+            key={lesson.id}
+            lesson={lesson}
+            nowMs={nowMs}
+            hasActiveTimer={lessonTimer.activeTimer?.lessonId === lesson.id}
+          />
+        ))}
+        {nextLesson && currentLessons.length === 0 && <NextLessonCard lesson={nextLesson} nowMs={nowMs} />}
+        {banners.map((banner, index) => (
+          <Banner key={banner.title} {...banner} isRaised={index === 0 && !hasLessonCard} />
+        ))}
+      </Column>
       {nextLesson && currentLessons.length > 0 && (
         <>
           <SectionHeading

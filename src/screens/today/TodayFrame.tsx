@@ -1,6 +1,6 @@
 import { useDrawerStatus } from '@react-navigation/drawer';
-import { useState, type ReactElement, type ReactNode } from 'react';
-import { RefreshControl, StyleSheet, View } from 'react-native';
+import type { ReactElement, ReactNode } from 'react';
+import { Platform, RefreshControl, StyleSheet, View } from 'react-native';
 import Animated, {
   interpolate,
   useAnimatedScrollHandler,
@@ -17,8 +17,6 @@ import { useRefreshControlProps } from '../schedule/useRefreshControlProps';
 
 /** How far the cover extends below the header, behind a raised first card. */
 const COVER_OVERLAP = 48;
-/** The header's height below the status bar at the default text size, used until it is measured. */
-const DEFAULT_HEADER_HEIGHT = 136;
 
 interface TodayFrameProps {
   header: ReactNode;
@@ -37,21 +35,15 @@ export function TodayFrame({ header, children }: TodayFrameProps): ReactElement 
   const contentStyle = useScreenContentStyle();
   const refreshControlProps = useRefreshControlProps();
   const isDrawerOpen = useDrawerStatus() === 'open';
-  const [headerHeight, setHeaderHeight] = useState(insets.top + DEFAULT_HEADER_HEIGHT);
-  const coverHeight = headerHeight + COVER_OVERLAP;
 
+  const coverHeight = useSharedValue(1);
   const scrollOffset = useSharedValue(0);
   const handleScroll = useAnimatedScrollHandler(
     (event) => scrollOffset.set(event.contentOffset.y),
     [scrollOffset],
   );
   const coverStyle = useAnimatedStyle(
-    () => ({
-      transform: [
-        { translateY: -Math.max(scrollOffset.get(), 0) },
-        { scale: 1 - Math.min(scrollOffset.get(), 0) / coverHeight },
-      ],
-    }),
+    () => ({ transform: [{ scale: 1 - Math.min(scrollOffset.get(), 0) / coverHeight.get() }] }),
     [scrollOffset, coverHeight],
   );
   const statusBarStyle = useAnimatedStyle(
@@ -62,23 +54,33 @@ export function TodayFrame({ header, children }: TodayFrameProps): ReactElement 
   return (
     <Screen>
       {!isDrawerOpen && <LightStatusBar />}
-      <Animated.View style={[styles.topLayer, styles.cover, { height: coverHeight }, coverStyle]}>
-        <Cover />
-      </Animated.View>
       <Animated.ScrollView
         onScroll={handleScroll}
         scrollEventThrottle={16}
         contentContainerStyle={styles.scrollContent}
         refreshControl={
-          <RefreshControl {...refreshControlProps} tintColor="#FFFFFF" progressViewOffset={insets.top} />
+          <RefreshControl
+            {...refreshControlProps}
+            tintColor="#FFFFFF"
+            progressViewOffset={insets.top}
+            style={styles.refreshControl}
+          />
         }
       >
-        <View onLayout={(event) => setHeaderHeight(event.nativeEvent.layout.height)}>{header}</View>
+        <View>
+          <Animated.View
+            onLayout={(event) => coverHeight.set(event.nativeEvent.layout.height || 1)}
+            style={[styles.cover, coverStyle]}
+          >
+            <Cover />
+          </Animated.View>
+          {header}
+        </View>
         <View style={[contentStyle, styles.body]}>{children}</View>
       </Animated.ScrollView>
       <Animated.View
         style={[
-          styles.topLayer,
+          styles.statusBarGround,
           { height: insets.top, backgroundColor: isDark ? colors.background : colors.accent },
           statusBarStyle,
         ]}
@@ -88,8 +90,18 @@ export function TodayFrame({ header, children }: TodayFrameProps): ReactElement 
 }
 
 const styles = StyleSheet.create({
-  topLayer: { position: 'absolute', top: 0, left: 0, right: 0, pointerEvents: 'none' },
-  cover: { overflow: 'hidden', transformOrigin: 'top' },
+  statusBarGround: { position: 'absolute', top: 0, left: 0, right: 0, pointerEvents: 'none' },
+  cover: {
+    position: 'absolute',
+    top: 0,
+    right: 0,
+    bottom: -COVER_OVERLAP,
+    left: 0,
+    overflow: 'hidden',
+    transformOrigin: 'bottom',
+  },
+  // iOS draws the spinner behind the content, where the stretched cover would hide it.
+  refreshControl: Platform.select({ ios: { zIndex: 1 }, default: {} }),
   coverSpacer: { height: COVER_OVERLAP },
   scrollContent: { flexGrow: 1 },
   body: { paddingTop: 0, gap: spacing.sm },
