@@ -1,5 +1,11 @@
 import { captureScreens } from './captureScreens';
 
+async function waitUntilLoaded(page, t) {
+  // The loading indicator appears after 400 ms.
+  await page.waitForTimeout(450);
+  await page.getByLabel(t('common.loading'), { exact: true }).waitFor({ state: 'hidden' });
+}
+
 captureScreens('students list', {}, async ({ page, t, captureScreen, pressButton, openDrawerScreen }) => {
   await openDrawerScreen('Students');
   await captureScreen('students');
@@ -18,6 +24,7 @@ captureScreens('student detail', {}, async ({ page, t, captureScreen, pressButto
   await openRoute('StudentDetail', { studentId: 'lucia' });
   for (const tab of ['timeline', 'homework', 'errors', 'package', 'prices']) {
     await page.getByRole('tab', { name: t(`studentDetail.tabs.${tab}`) }).click();
+    await waitUntilLoaded(page, t);
     await captureScreen(`student-${tab}`);
   }
   await pressButton(t('common.more'));
@@ -71,6 +78,7 @@ captureScreens(
     await pressButton(/Ana Ruiz/);
     for (const tab of ['timeline', 'homework', 'errors']) {
       await page.getByRole('tab', { name: t(`studentDetail.tabs.${tab}`) }).click();
+      await waitUntilLoaded(page, t);
       await captureScreen(`student-${tab}-empty`);
     }
   },
@@ -80,14 +88,17 @@ captureScreens('at risk', {}, async ({ page, t, captureScreen, openDrawerScreen 
   await openDrawerScreen('AtRisk');
   await captureScreen('at-risk');
   await page.getByText(t('atRisk.snooze'), { exact: true }).first().click();
+  await page.getByText(t('atRisk.endSnooze')).waitFor();
   await captureScreen('at-risk-snoozed');
 });
 
-captureScreens('search', {}, async ({ page, captureScreen, openRoute }) => {
+captureScreens('search', {}, async ({ page, t, captureScreen, openRoute }) => {
   await openRoute('Search');
   await captureScreen('search-prompt');
   await page.getByRole('textbox').fill('pr');
+  await page.getByRole('heading', { name: t('search.notes') }).waitFor();
   await captureScreen('search-results');
   await page.getByRole('textbox').fill('zzz');
+  await page.getByText(t('search.noMatchesMessage')).waitFor();
   await captureScreen('search-no-matches');
 });

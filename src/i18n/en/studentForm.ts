@@ -13,6 +13,7 @@ export const studentForm = {
   optional: 'Optional',
   language: 'Language for messages and reports',
   priceSection: 'Price',
+  priceChangeHint: 'A new price applies from today. Past lessons keep theirs.',
   teachingSection: 'Teaching',
   level: 'Level',
   noLevel: 'Not set',

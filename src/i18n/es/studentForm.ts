@@ -15,6 +15,7 @@ export const studentForm: typeof english = {
   optional: 'Opcional',
   language: 'Idioma de los mensajes e informes',
   priceSection: 'Precio',
+  priceChangeHint: 'Un precio nuevo se aplica desde hoy. Las clases pasadas conservan el suyo.',
   teachingSection: 'Enseñanza',
   level: 'Nivel',
   noLevel: 'Sin indicar',

@@ -15,6 +15,7 @@ export const studentForm: typeof english = {
   optional: 'Facultatif',
   language: 'Langue des messages et des bilans',
   priceSection: 'Tarif',
+  priceChangeHint: 'Un nouveau tarif s’applique dès aujourd’hui. Les cours passés gardent le leur.',
   teachingSection: 'Enseignement',
   level: 'Niveau',
   noLevel: 'Non précisé',

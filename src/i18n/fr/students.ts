@@ -10,7 +10,7 @@ export const students: typeof english = {
   },
   limitBadge: '{{total}} sur {{limit}}',
   limitLabel: '{{total}} sur {{limit}} élèves actifs. Débloquer un nombre illimité d’élèves',
-  inLesson: 'En cours actuellement',
+  inLesson: 'En plein cours',
   lastLessonToday: 'Dernier cours aujourd’hui',
   lastLessonDays_one: 'Dernier cours hier',
   lastLessonDays_other: 'Dernier cours il y a {{count}} jours',

@@ -15,6 +15,7 @@ import { Card } from '../../ui/Card';
 import { useDiscardConfirmation } from '../../ui/form/useDiscardConfirmation';
 import { Screen, ScreenScrollView } from '../../ui/Screen';
 import { SectionHeading } from '../../ui/SectionHeading';
+import { Text } from '../../ui/Text';
 import { PriceFields } from '../prices/PriceFields';
 import { getPriceFormValues } from '../prices/priceSchema';
 import { DeleteStudentButton } from './DeleteStudentButton';
@@ -47,7 +48,8 @@ function useDefaultValues({ student, price = null, initialName = '' }: StudentFo
 }
 
 export const StudentForm = observer(function StudentForm(props: StudentFormProps): ReactElement {
-  const { student } = props;
+  const { student, price } = props;
+  const hasPrice = !!price && price.priceMinorUnits !== null;
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isFocused = useIsFocused();
@@ -103,6 +105,11 @@ export const StudentForm = observer(function StudentForm(props: StudentFormProps
         <SectionHeading title={t('studentForm.priceSection')} />
         <Card>
           <PriceFields control={control} />
+          {hasPrice && (
+            <Text variant="caption" color="textSecondary">
+              {t('studentForm.priceChangeHint')}
+            </Text>
+          )}
         </Card>
         <SectionHeading title={t('studentForm.teachingSection')} />
         <TeachingFields control={control} />

@@ -135,7 +135,7 @@ describe('editing', () => {
 
   test('deletes nothing when the safety backup fails', async () => {
     silenceWarnings();
-    jest.spyOn(context.services.backupStore, 'saveBackup').mockRejectedValue(new Error('saveBackup failed'));
+    jest.spyOn(context.services.databaseFiles, 'moveFile').mockRejectedValue(new Error('moveFile failed'));
 
     await pressButton('Delete student');
     await answerDialog('Delete');

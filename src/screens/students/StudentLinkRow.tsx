@@ -26,7 +26,7 @@ export function StudentLinkRow({ student, title, subtitle, badges }: StudentLink
       <Avatar student={student} />
       <Row shouldFill shouldWrap gap="xs" style={styles.content}>
         <Column style={styles.text}>
-          <Text variant="bodyStrong" numberOfLines={2}>
+          <Text variant="bodyStrong" numberOfLines={3}>
             {title ?? student.name}
           </Text>
           {!!subtitle && (
