@@ -1,4 +1,4 @@
-import { and, desc, eq, isNotNull, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import { and, desc, eq, isNotNull, or, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import type { LocalDate } from '../domain/localDate';
 import { normalizeText } from '../domain/normalizeText';
 import { NOTE_TEXT_FIELDS, type NoteTextField } from '../domain/noteContent';
@@ -38,8 +38,9 @@ function formatMatchExpression(prefixes: string[]): string {
 }
 
 function matchSubstrings(columns: SQLWrapper[], substrings: string[]): SQL | undefined {
-  const document = sql`concat_ws(' ', ${sql.join(columns, sql`, `)})`;
-  return and(...substrings.map((substring) => sql`instr(${document}, ${substring}) > 0`));
+  return and(
+    ...substrings.map((substring) => or(...columns.map((column) => sql`instr(${column}, ${substring}) > 0`))),
+  );
 }
 
 function searchStudents(

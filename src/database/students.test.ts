@@ -76,6 +76,26 @@ test('attaches a price to its own student, from the first lesson', async () => {
   });
 });
 
+test('stores every profile field as given', async () => {
+  const profile = {
+    name: '007 "O’Brien" \\ 健二',
+    language: 'fr',
+    level: 'B2',
+    matchKeys: ['Kenny', '健'],
+    goal: 'null',
+    meetingUrl: 'https://meet.example.com/a?b=1',
+    notes: 'Line one\nLine two 🙂',
+  };
+
+  const [studentId] = await saveStudents([profile]);
+
+  expect(await database.read((handle) => findStudent(handle, { studentId }))).toMatchObject({
+    ...profile,
+    createdAtMs: 1000,
+    archivedAtMs: null,
+  });
+});
+
 test('refuses to unarchive a sixth student', async () => {
   await saveStudents(buildStudents(5));
   const student = await insertStudent(database, { archivedAtMs: 1 });

@@ -2,8 +2,6 @@ import { eq, isNotNull, isNull, sql } from 'drizzle-orm';
 import type { TeachingPlatform } from '../domain/platform';
 import { countAvailableStudentSlots, StudentLimitError } from '../domain/studentLimit';
 import type { DatabaseHandle } from './Database';
-import { insertRows } from './insertRows';
-import { priceRecords } from './schema/money';
 import { students, type Student } from './schema/students';
 
 /** The columns that the tutor edits. */
@@ -61,12 +59,12 @@ async function assertStudentSlots(
   if (requestedCount > availableSlotCount) throw new StudentLimitError(requestedCount, availableSlotCount);
 }
 
+const RANDOM_ID = sql`lower(hex(randomblob(16)))`;
+
 // RETURNING does not guarantee row order, so the ids that price records refer to are generated before the insert.
 async function generateIds(handle: DatabaseHandle, idCount: number): Promise<string[]> {
   const placeholders = JSON.stringify(Array(idCount).fill(0));
-  const rows = await handle.values<[string]>(
-    sql`select lower(hex(randomblob(16))) from json_each(${placeholders})`,
-  );
+  const rows = await handle.values<[string]>(sql`select ${RANDOM_ID} from json_each(${placeholders})`);
   return rows.map(([id]) => id);
 }
 
@@ -86,20 +84,22 @@ export async function createStudents(
   await assertStudentSlots(handle, { requestedCount, isUnlocked });
 
   const studentIds = await generateIds(handle, newStudents.length);
-  const studentRows: (typeof students.$inferInsert)[] = [];
-  const priceRows: (typeof priceRecords.$inferInsert)[] = [];
-  newStudents.forEach(({ isArchived, price, ...profile }, index) => {
-    const studentId = studentIds[index] as string;
-    studentRows.push({
-      ...profile,
-      id: studentId,
-      createdAtMs: nowMs,
-      archivedAtMs: isArchived ? nowMs : null,
-    });
-    if (price) priceRows.push({ ...price, studentId });
-  });
-  await insertRows(handle, students, studentRows);
-  await insertRows(handle, priceRecords, priceRows);
+  // One JSON parameter replaces thousands of bound values, which drizzle is slow to build without a JIT.
+  const rows = JSON.stringify(newStudents.map((student, index) => ({ ...student, id: studentIds[index] })));
+  await handle.run(sql`
+    insert into students
+      (id, name, language, level, match_keys, goal, meeting_url, notes, created_at_ms, archived_at_ms)
+    select value ->> 'id', value ->> 'name', value ->> 'language', value ->> 'level',
+      coalesce(value -> 'matchKeys', '[]'), coalesce(value ->> 'goal', ''),
+      coalesce(value ->> 'meetingUrl', ''), coalesce(value ->> 'notes', ''),
+      ${nowMs}, iif(value ->> 'isArchived', ${nowMs}, null)
+    from json_each(${rows})`);
+  await handle.run(sql`
+    insert into price_records
+      (id, student_id, platform, price_minor_units, currency_code, commission_basis_points)
+    select ${RANDOM_ID}, value ->> 'id', value ->> '$.price.platform', value ->> '$.price.priceMinorUnits',
+      value ->> '$.price.currencyCode', value ->> '$.price.commissionBasisPoints'
+    from json_each(${rows}) where value ->> 'price' is not null`);
   return studentIds;
 }
 
