@@ -1,6 +1,6 @@
 import { and, asc, between, eq, inArray, lte, type SQL } from 'drizzle-orm';
 import { calculateEarnings, type Earnings, type EarningsLesson } from '../domain/calculateEarnings';
-import { calculateLessonAmount } from '../domain/lessonAmount';
+import { calculateLessonAmount, type LessonPricing } from '../domain/lessonAmount';
 import { canUsePackageCredit, getEarningsCategory } from '../domain/lessonCharge';
 import type { DateRange } from '../domain/localDate';
 import { allocateCredits, countRemainingCredits, type CreditAllocation } from '../domain/packageCredit';
@@ -8,6 +8,8 @@ import type { DatabaseHandle } from './Database';
 import { matchEffectivePrice } from './effectivePrice';
 import { LESSON_PLATFORM, LESSON_PRICING_COLUMNS } from './lessonPricing';
 import { listPackageUsages } from './packageBalances';
+import { CREDIT_CANDIDATE } from './packageCredits';
+import { packColumns } from './packColumns';
 import { lessons } from './schema/lessons';
 import { priceRecords } from './schema/money';
 import { students } from './schema/students';
@@ -15,6 +17,21 @@ import { students } from './schema/students';
 export interface EarningsParameters extends DateRange {
   nowMs: number;
 }
+
+type LessonRow = Omit<EarningsLesson, 'category' | 'amount'> & LessonPricing & { isCharged: boolean };
+
+const PRICED_LESSON = packColumns<LessonRow>({
+  id: lessons.id,
+  studentId: lessons.studentId,
+  studentName: students.name,
+  platform: LESSON_PLATFORM,
+  startTimeMs: lessons.startTimeMs,
+  endTimeMs: lessons.endTimeMs,
+  localDate: lessons.localDate,
+  status: lessons.status,
+  isCharged: lessons.isCharged,
+  ...LESSON_PRICING_COLUMNS,
+});
 
 /** Projects the remaining credit onto each student's scheduled lessons, including those before the period. */
 async function estimateCredits(
@@ -30,13 +47,7 @@ async function estimateCredits(
     0,
   );
   const candidates = await handle
-    .select({
-      id: lessons.id,
-      studentId: lessons.studentId,
-      localDate: lessons.localDate,
-      paidAtMs: lessons.paidAtMs,
-      overridePriceMinorUnits: lessons.overridePriceMinorUnits,
-    })
+    .select({ lesson: CREDIT_CANDIDATE })
     .from(lessons)
     .where(
       and(
@@ -49,7 +60,7 @@ async function estimateCredits(
       ),
     )
     .orderBy(asc(lessons.startTimeMs));
-  return allocateCredits(openUsages, candidates.filter(canUsePackageCredit));
+  return allocateCredits(openUsages, candidates.map((row) => row.lesson).filter(canUsePackageCredit));
 }
 
 /** The scheduled and charged lessons that match `condition`, in chronological order. */
@@ -58,18 +69,7 @@ export async function selectEarningsLessons(
   { condition, nowMs }: { condition: SQL | undefined; nowMs: number },
 ): Promise<EarningsLesson[]> {
   const rows = await handle
-    .select({
-      id: lessons.id,
-      studentId: lessons.studentId,
-      studentName: students.name,
-      platform: LESSON_PLATFORM,
-      startTimeMs: lessons.startTimeMs,
-      endTimeMs: lessons.endTimeMs,
-      localDate: lessons.localDate,
-      status: lessons.status,
-      isCharged: lessons.isCharged,
-      ...LESSON_PRICING_COLUMNS,
-    })
+    .select({ lesson: PRICED_LESSON })
     .from(lessons)
     .innerJoin(students, eq(students.id, lessons.studentId))
     .leftJoin(priceRecords, matchEffectivePrice(lessons.studentId, lessons.localDate))
@@ -77,23 +77,23 @@ export async function selectEarningsLessons(
     .orderBy(asc(lessons.localDate), asc(lessons.startTimeMs));
   const estimates = await estimateCredits(
     handle,
-    rows.filter((row) => row.status === 'scheduled'),
+    rows.map((row) => row.lesson).filter((lesson) => lesson.status === 'scheduled'),
   );
 
-  return rows.flatMap((row) => {
-    const category = getEarningsCategory(row, nowMs);
+  return rows.flatMap(({ lesson }) => {
+    const category = getEarningsCategory(lesson, nowMs);
     if (category === null) return [];
-    const estimate = estimates.get(row.id);
+    const estimate = estimates.get(lesson.id);
     const amount = calculateLessonAmount(
       estimate
         ? {
-            ...row,
+            ...lesson,
             packageShareMinorUnits: estimate.shareMinorUnits,
             packageCurrencyCode: estimate.currencyCode,
           }
-        : row,
+        : lesson,
     );
-    const { id, studentId, studentName, platform, startTimeMs, endTimeMs, localDate, status } = row;
+    const { id, studentId, studentName, platform, startTimeMs, endTimeMs, localDate, status } = lesson;
     return {
       id,
       studentId,

@@ -6,36 +6,37 @@ import {
   type PackageUsage,
 } from '../domain/packageCredit';
 import type { DatabaseHandle } from './Database';
+import { packColumns } from './packColumns';
 import { packages } from './schema/money';
 import { students } from './schema/students';
 
 export type { PackageBalance };
+
+const PACKAGE_USAGE = packColumns<PackageUsage>({
+  id: packages.id,
+  studentId: packages.studentId,
+  lessonCount: packages.lessonCount,
+  initialUsedCount: packages.initialUsedCount,
+  priceMinorUnits: packages.priceMinorUnits,
+  currencyCode: packages.currencyCode,
+  purchaseDate: packages.purchaseDate,
+  paidAtMs: packages.paidAtMs,
+  renewalThreshold: packages.renewalThreshold,
+  linkedLessonCount: sql`(select count(*) from lessons where package_id = packages.id)`,
+  linkedShareMinorUnits: sql`(select coalesce(sum(package_share_minor_units), 0) from lessons where package_id = packages.id)`,
+});
 
 /** Oldest first, which is the order of use. */
 export async function listPackageUsages(
   handle: DatabaseHandle,
   { studentIds }: { studentIds: string[] },
 ): Promise<PackageUsage[]> {
-  return handle
-    .select({
-      id: packages.id,
-      studentId: packages.studentId,
-      lessonCount: packages.lessonCount,
-      initialUsedCount: packages.initialUsedCount,
-      priceMinorUnits: packages.priceMinorUnits,
-      currencyCode: packages.currencyCode,
-      purchaseDate: packages.purchaseDate,
-      paidAtMs: packages.paidAtMs,
-      renewalThreshold: packages.renewalThreshold,
-      linkedLessonCount: sql<number>`(select count(*) from lessons where lessons.package_id = packages.id)`,
-      linkedShareMinorUnits: sql<number>`(
-        select coalesce(sum(lessons.package_share_minor_units), 0) from lessons
-        where lessons.package_id = packages.id
-      )`,
-    })
+  const rows = await handle
+    .select({ usage: PACKAGE_USAGE })
     .from(packages)
     .where(inArray(packages.studentId, [...new Set(studentIds)]))
     .orderBy(asc(packages.purchaseDate), sql`packages.rowid`);
+  return rows.map((row) => row.usage);
 }
 
 /** A student who has never had a package has no entry. */

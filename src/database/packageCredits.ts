@@ -3,7 +3,19 @@ import { canUsePackageCredit } from '../domain/lessonCharge';
 import { allocateCredits, type CreditAllocation } from '../domain/packageCredit';
 import type { DatabaseHandle } from './Database';
 import { listPackageUsages, refreshRenewalReminder } from './packageBalances';
-import { lessons } from './schema/lessons';
+import { packColumns } from './packColumns';
+import { lessons, type Lesson } from './schema/lessons';
+
+/** The fields that decide whether a lesson can use a credit, and which one. */
+export const CREDIT_CANDIDATE = packColumns<
+  Pick<Lesson, 'id' | 'studentId' | 'localDate' | 'paidAtMs' | 'overridePriceMinorUnits'>
+>({
+  id: lessons.id,
+  studentId: lessons.studentId,
+  localDate: lessons.localDate,
+  paidAtMs: lessons.paidAtMs,
+  overridePriceMinorUnits: lessons.overridePriceMinorUnits,
+});
 
 interface CreditParameters {
   lessonIds: string[];
@@ -35,17 +47,11 @@ export async function assignPackageCredits(
   { lessonIds, nowMs }: CreditParameters,
 ): Promise<void> {
   const chargedLessons = await handle
-    .select({
-      id: lessons.id,
-      studentId: lessons.studentId,
-      localDate: lessons.localDate,
-      paidAtMs: lessons.paidAtMs,
-      overridePriceMinorUnits: lessons.overridePriceMinorUnits,
-    })
+    .select({ lesson: CREDIT_CANDIDATE })
     .from(lessons)
     .where(and(inArray(lessons.id, lessonIds), eq(lessons.isCharged, true), isNull(lessons.packageId)))
     .orderBy(asc(lessons.startTimeMs));
-  const candidates = chargedLessons.filter(canUsePackageCredit);
+  const candidates = chargedLessons.map((row) => row.lesson).filter(canUsePackageCredit);
   const usages = await listPackageUsages(handle, {
     studentIds: candidates.map((lesson) => lesson.studentId),
   });

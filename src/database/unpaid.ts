@@ -7,6 +7,7 @@ import { sumByCurrency } from '../domain/sumByCurrency';
 import type { DatabaseHandle } from './Database';
 import { matchEffectivePrice } from './effectivePrice';
 import { LESSON_PLATFORM, LESSON_PRICING_COLUMNS } from './lessonPricing';
+import { packColumns } from './packColumns';
 import { lessons } from './schema/lessons';
 import { packages, priceRecords } from './schema/money';
 import { students } from './schema/students';
@@ -49,6 +50,8 @@ export interface UnpaidStatement {
   totals: Money[];
 }
 
+const LESSON_PRICING = packColumns<LessonPricing>(LESSON_PRICING_COLUMNS);
+
 // Excludes students who have only ever been on a platform, so that their lessons are not read.
 const PRIVATE_STUDENT_IDS = sql`(
   select student_id from price_records where platform = 'private'
@@ -87,7 +90,7 @@ export async function listUnpaidLessons(
         startTimeMs: lessons.startTimeMs,
       },
       studentName: students.name,
-      ...LESSON_PRICING_COLUMNS,
+      pricing: LESSON_PRICING,
     })
     .from(lessons)
     .innerJoin(students, eq(students.id, lessons.studentId))
@@ -98,8 +101,8 @@ export async function listUnpaidLessons(
       ...row.lesson,
       kind: 'lesson',
       studentName: row.studentName,
-      hasOwnPrice: row.overridePriceMinorUnits !== null,
-      amount: getGrossAmount(row),
+      hasOwnPrice: row.pricing.overridePriceMinorUnits !== null,
+      amount: getGrossAmount(row.pricing),
     }))
     .filter((lesson) => lesson.amount?.amountMinorUnits !== 0)
     .sort((first, second) => first.startTimeMs - second.startTimeMs);
@@ -153,7 +156,7 @@ export async function getUnpaidStatement(
 /** One entry per student and currency. Lessons with equal pricing are counted in SQL and priced once. */
 export async function listUnpaidBalances(handle: DatabaseHandle): Promise<UnpaidBalance[]> {
   const lessonGroups = await handle
-    .select({ studentId: lessons.studentId, lessonCount: count(), ...LESSON_PRICING_COLUMNS })
+    .select({ studentId: lessons.studentId, lessonCount: count(), pricing: LESSON_PRICING })
     .from(lessons)
     .leftJoin(priceRecords, matchEffectivePrice(lessons.studentId, lessons.localDate))
     .where(matchUnpaidLessons())
@@ -181,7 +184,7 @@ export async function listUnpaidBalances(handle: DatabaseHandle): Promise<Unpaid
   }
 
   for (const group of lessonGroups) {
-    const amount = getGrossAmount(group);
+    const amount = getGrossAmount(group.pricing);
     if (amount && amount.amountMinorUnits > 0) addToBalance(group.studentId, amount, group.lessonCount, 0);
   }
   for (const { studentId, amount } of await listUnpaidPackages(handle)) addToBalance(studentId, amount, 0, 1);

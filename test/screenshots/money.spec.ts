@@ -14,6 +14,7 @@ captureScreens('earnings', {}, async ({ page, t, captureScreen, pressButton, ope
   await page.getByRole('button', { name: t('earnings.allLessons') }).scrollIntoViewIfNeeded();
   await captureScreen('earnings-platforms');
   await pressButton(t('earnings.previous.year'));
+  await page.getByText(t('earnings.emptyPeriodTitle')).first().waitFor();
   await captureScreen('earnings-empty-period');
 });
 
@@ -22,27 +23,34 @@ captureScreens('earnings lessons', {}, async ({ page, t, captureScreen, pressBut
   await page.getByRole('button', { name: t('earnings.confirmAll') }).waitFor();
   await captureScreen('earnings-lessons');
   await pressButton(/^Amélie/);
+  await page.getByText(t('lessonActions.setPrice')).first().waitFor();
   await captureScreen('lesson-actions-ended');
   await pressButton(t('common.close'));
   await pressButton(/^Priya/);
+  await page.getByText(t('lessonActions.setPrice')).first().waitFor();
   await captureScreen('lesson-actions-held');
   await pressButton(t('common.close'));
   await openRoute('EarningsLessons', { ...JANUARY, filter: 'toConfirm' });
   await pressButton(t('earnings.confirmAll'));
+  await page.getByText(t('earnings.allConfirmedTitle')).first().waitFor();
   await captureScreen('earnings-all-confirmed');
 });
 
-captureScreens('unpaid', {}, async ({ t, captureScreen, pressButton, openRoute }) => {
+captureScreens('unpaid', {}, async ({ page, t, captureScreen, pressButton, openRoute }) => {
   await openRoute('Unpaid');
+  await page.getByText(t('unpaid.totalOwed')).first().waitFor();
   await captureScreen('unpaid');
   await pressButton(t('unpaid.markAllPaid'));
+  await page.getByText(t('unpaid.emptyTitle')).first().waitFor();
   await captureScreen('unpaid-empty');
 });
 
 captureScreens('packages', {}, async ({ page, t, captureScreen, pressButton, openRoute }) => {
   await openRoute('PackageForm', { studentId: 'tom', packageId: 'tom-package1' });
+  await page.getByText(t('packages.editTitle')).first().waitFor();
   await captureScreen('package-form-edit');
   await pressButton(t('packages.deletePackage'));
+  await page.getByText(t('packages.deleteTitle')).first().waitFor();
   await captureScreen('package-delete-dialog');
   await pressButton(t('common.cancel'));
   await pressButton(t('common.close'));
@@ -54,6 +62,7 @@ captureScreens('packages', {}, async ({ page, t, captureScreen, pressButton, ope
 
 captureScreens('prices', {}, async ({ page, t, captureScreen, pressButton, openRoute }) => {
   await openRoute('LessonPrice', { lessonId: 'amelie-week0' });
+  await page.getByText(t('prices.usualTitle')).first().waitFor();
   await captureScreen('lesson-price-usual');
   await page.getByRole('radio', { name: t('prices.lessonKinds.trial') }).click();
   await captureScreen('lesson-price-trial');
@@ -62,6 +71,10 @@ captureScreens('prices', {}, async ({ page, t, captureScreen, pressButton, openR
   await openRoute('PriceForm', { studentId: 'amelie' });
   await page.getByLabel(t('prices.pricePerLesson')).fill('20,50');
   await captureScreen('price-form');
+  await page.getByRole('radio', { name: t('prices.firstLesson') }).click();
+  await pressButton(t('common.save'));
+  await page.getByText(t('prices.duplicateDate')).scrollIntoViewIfNeeded();
+  await captureScreen('price-form-error');
 });
 
 captureScreens('package and price tabs', {}, async ({ page, t, captureScreen, openRoute }) => {
@@ -70,14 +83,16 @@ captureScreens('package and price tabs', {}, async ({ page, t, captureScreen, op
   await page.getByText(t('packages.pastPackages')).scrollIntoViewIfNeeded();
   await captureScreen('package-tab');
   await page.getByRole('tab').nth(4).click();
+  await page.getByText(t('prices.historyHint')).first().waitFor();
   await captureScreen('prices-tab');
 });
 
 captureScreens(
   'earnings without prices',
   { scenario: 'empty' },
-  async ({ captureScreen, openDrawerScreen }) => {
+  async ({ page, t, captureScreen, openDrawerScreen }) => {
     await openDrawerScreen('Earnings');
+    await page.getByText(t('earnings.emptyTitle')).first().waitFor();
     await captureScreen('earnings-empty');
   },
 );

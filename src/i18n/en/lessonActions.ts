@@ -1,9 +1,9 @@
 export const lessonActions = {
   cancelLesson: 'Cancel lesson',
   charge: 'Charge',
-  free: 'Free',
+  free: 'Make free',
   oppositeCharge: {
-    held: 'Free lesson',
+    held: 'Make free: a lesson at no charge',
     noShow: 'Charge for the missed lesson',
     cancelled: 'Charge for the cancellation',
   },

@@ -3,9 +3,9 @@ import type { lessonActions as english } from '../en/lessonActions';
 export const lessonActions: typeof english = {
   cancelLesson: 'Cancelar clase',
   charge: 'Cobrar',
-  free: 'Gratis',
+  free: 'No cobrar',
   oppositeCharge: {
-    held: 'Clase gratis',
+    held: 'No cobrar la clase impartida',
     noShow: 'Cobrar la ausencia',
     cancelled: 'Cobrar la cancelación',
   },

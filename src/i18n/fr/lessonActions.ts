@@ -3,9 +3,9 @@ import type { lessonActions as english } from '../en/lessonActions';
 export const lessonActions: typeof english = {
   cancelLesson: 'Annuler le cours',
   charge: 'Facturer',
-  free: 'Offert',
+  free: 'Offrir',
   oppositeCharge: {
-    held: 'Cours offert',
+    held: 'Offrir ce cours',
     noShow: 'Facturer l’absence',
     cancelled: 'Facturer l’annulation',
   },

@@ -24,8 +24,14 @@ function BreakdownRow({
   totals,
   currencyCode,
   detail,
+  detailSeparator = ' · ',
   ...rowProps
-}: RowProps<CategoryTotals> & { title: string; detail?: string; leading: ReactNode }): ReactElement {
+}: RowProps<CategoryTotals> & {
+  title: string;
+  detail?: string;
+  detailSeparator?: string;
+  leading: ReactNode;
+}): ReactElement {
   const { t } = useTranslation();
   const { formatMoney } = useFormatters();
   const isPending = totals.earned.lessonCount === 0;
@@ -37,7 +43,7 @@ function BreakdownRow({
   return (
     <AmountRow
       {...rowProps}
-      subtitle={details.filter(Boolean).join(' · ')}
+      subtitle={details.filter(Boolean).join(detailSeparator)}
       amountText={formatMoney({ amountMinorUnits: netMinorUnits, currencyCode })}
       isMuted={isPending}
     />
@@ -79,6 +85,7 @@ export function PlatformEarningsRow(props: RowProps<PlatformEarnings>): ReactEle
           ? t('earnings.commission', { amount: formatMoney(commission) })
           : undefined
       }
+      detailSeparator={'\n'}
       leading={<IconTile icon={platform === 'private' ? UserRound : Globe} />}
     />
   );

@@ -132,7 +132,7 @@ const useStyles = createStylesHook(({ colors }) => ({
   maximum: { alignSelf: 'flex-end' },
   plot: { height: PLOT_HEIGHT, gap: 0 },
   column: { flex: 1, height: '100%', alignItems: 'center', justifyContent: 'flex-end' },
-  bar: { width: '72%', maxWidth: 28, borderRadius: 8, justifyContent: 'flex-end', overflow: 'hidden' },
+  bar: { width: '72%', maxWidth: 22, borderRadius: 8, justifyContent: 'flex-end', overflow: 'hidden' },
   emptyBar: { height: 3, backgroundColor: colors.surfaceMuted },
   pendingFill: { ...StyleSheet.absoluteFill, backgroundColor: colors.accent, opacity: 0.28 },
   earnedFill: { backgroundColor: colors.accent },

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { calculateHourlyNet, type CurrencyEarnings } from '../../domain/calculateEarnings';
+import { calculateHourlyNet, sumPending, type CurrencyEarnings } from '../../domain/calculateEarnings';
 import { useFormatters } from '../../stores/useFormatters';
 import { Chip } from '../../ui/Chip';
 import { Column, Row } from '../../ui/Stack';
@@ -59,6 +59,7 @@ export function EarningsFigures({
           {earnedLabel}
         </Text>
         <Text
+          testID="earned-total"
           variant={earnedText.length > MAX_FIGURE_LENGTH ? 'nameTitle' : 'figure'}
           maxFontSizeMultiplier={1.3}
         >
@@ -84,7 +85,11 @@ export function EarningsStatistics({ earnings }: { earnings: CurrencyEarnings })
   const { formatMoney } = useFormatters();
   const { currencyCode, earned } = earnings;
   const hourlyNetMinorUnits = calculateHourlyNet(earned);
-  const details = [t('common.lessonCount', { count: earned.lessonCount })];
+  const details = [
+    earned.lessonCount > 0
+      ? t('common.lessonCount', { count: earned.lessonCount })
+      : t('earnings.pendingLessonCount', { count: sumPending(earnings).lessonCount }),
+  ];
   if (hourlyNetMinorUnits !== null)
     details.push(
       t('earnings.perHour', { amount: formatMoney({ amountMinorUnits: hourlyNetMinorUnits, currencyCode }) }),
