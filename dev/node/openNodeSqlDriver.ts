@@ -8,10 +8,15 @@ export function openNodeSqlDriver(filePath: string): SqlDriver {
 
   return {
     async executeStatement(statementText, parameters = []) {
-      const statement = connection.prepare(statementText);
-      if (statement.reader) return statement.raw().all(parameters) as SqlValue[][];
-      statement.run(parameters);
-      return [];
+      try {
+        const statement = connection.prepare(statementText);
+        if (statement.reader) return statement.raw().all(parameters) as SqlValue[][];
+        statement.run(parameters);
+        return [];
+      } catch (error) {
+        // The addon keeps the error class of the first Jest file that loaded it, which is not an Error in later files.
+        throw new Error((error as Error).message, { cause: error });
+      }
     },
     async close() {
       connection.close();

@@ -28,6 +28,8 @@ export async function applyReplacement(databaseFiles: DatabaseFiles): Promise<vo
 export async function prepareConnection(driver: SqlDriver): Promise<void> {
   await driver.executeStatement('PRAGMA journal_mode = DELETE');
   await driver.executeStatement('PRAGMA synchronous = FULL');
+  // Android gives SQLite no default directory for temporary files.
+  await driver.executeStatement('PRAGMA temp_store = MEMORY');
   await applyMigrations(driver);
 }
 

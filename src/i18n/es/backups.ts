@@ -2,7 +2,7 @@ import type { backups as english } from '../en/backups';
 
 export const backups: typeof english = {
   title: 'Copias de seguridad',
-  backUpNow: 'Hacer una copia ahora',
+  backUpNow: 'Hacer copia ahora',
   backedUp: 'Copia guardada',
   backedUpLocally: 'Copia guardada en este teléfono',
   backupFailed: 'No se ha podido hacer la copia. Tus notas siguen intactas; inténtalo de nuevo.',

@@ -103,7 +103,7 @@ test.each([
 test('carries the cover photo in the one file', async () => {
   const sourceContext = await createContextWithStudent();
   await sourceContext.database.write((handle) =>
-    handle.run(sql`INSERT INTO cover_photos (data_uri) VALUES ('data:image/jpeg;base64,AA==')`),
+    handle.run(sql`INSERT INTO cover_photos (id, data_uri) VALUES ('cover', 'data:image/jpeg;base64,AA==')`),
   );
   const context = await createTestContext();
 
