@@ -47,7 +47,7 @@ export const studentImport: typeof english = {
   noName: 'Sin nombre',
   noPrice: 'Sin precio',
   commission: '{{percent}} de comisión',
-  willBeArchived: 'Al archivo',
+  willBeArchived: 'Se archivará',
   alreadyAdded: 'Ya está en tu cuaderno',
   repeatsRow: 'Mismo nombre que la fila {{rowNumber}}',
   rowProblems: {
@@ -72,7 +72,7 @@ export const studentImport: typeof english = {
     'La versión gratuita admite {{limit}} estudiantes en activo. Las fichas archivadas no cuentan.',
   unlock: 'Quitar el límite',
   selectionFull: 'Desmarca antes a alguien o quita el límite.',
-  archiveRest: 'Añadir el resto al archivo',
+  archiveRest: 'Añadir y archivar el resto',
   import_one: 'Importar {{count}} estudiante',
   import_other: 'Importar {{count}} estudiantes',
   nothingSelected: 'Nadie que importar',
@@ -82,8 +82,8 @@ export const studentImport: typeof english = {
   resultTitle_other: 'Has importado {{count}} estudiantes',
   resultMessage: 'Los eventos del calendario con el nombre de alguien en activo se vinculan solos.',
   result: {
-    activeCount: 'En activo',
-    archivedCount: 'En el archivo',
+    activeCount: 'Fichas activas',
+    archivedCount: 'Fichas archivadas',
     overLimitCount: 'Sin añadir: superan el límite gratuito',
     deselectedCount: 'Sin añadir: filas sin marcar',
     duplicateCount: 'Sin añadir: duplicados',

@@ -89,8 +89,8 @@ export const studentImport: typeof english = {
   resultTitle_other: 'Vous avez importé {{count}} élèves',
   resultMessage: 'Les événements du calendrier au nom de vos élèves en cours s’associent tout seuls.',
   result: {
-    activeCount: 'En cours',
-    archivedCount: 'Dans les archives',
+    activeCount: 'Fiches actives',
+    archivedCount: 'Fiches archivées',
     overLimitCount: 'Sans ajout\u00a0: limite gratuite dépassée',
     deselectedCount: 'Sans ajout\u00a0: lignes décochées',
     duplicateCount: 'Sans ajout\u00a0: doublons',
