@@ -21,6 +21,8 @@ captureScreens('students list', {}, async ({ page, t, captureScreen, pressButton
 });
 
 captureScreens('student detail', {}, async ({ page, t, captureScreen, pressButton, openRoute }) => {
+  await openRoute('StudentDetail', { studentId: 'deleted' });
+  await captureScreen('student-deleted');
   await openRoute('StudentDetail', { studentId: 'lucia' });
   for (const tab of ['timeline', 'homework', 'errors', 'package', 'prices']) {
     await page.getByRole('tab', { name: t(`studentDetail.tabs.${tab}`) }).click();
@@ -32,8 +34,6 @@ captureScreens('student detail', {}, async ({ page, t, captureScreen, pressButto
   await pressButton(t('students.archive'));
   await page.getByText(t('studentDetail.archivedMessage')).waitFor();
   await captureScreen('student-archived');
-  await openRoute('StudentDetail', { studentId: 'deleted' });
-  await captureScreen('student-deleted');
 });
 
 captureScreens('student form', {}, async ({ page, t, captureScreen, pressButton, openRoute }) => {

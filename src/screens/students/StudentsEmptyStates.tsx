@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import type { StudentFilter } from '../../database/studentList';
 import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
+import { ScreenScrollView } from '../../ui/Screen';
 import { Column } from '../../ui/Stack';
 
 export function FirstStudentState(): ReactElement {
@@ -71,11 +72,13 @@ export function DeletedStudentState(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   return (
-    <EmptyState
-      illustration="students"
-      title={t('students.missingTitle')}
-      message={t('students.missingMessage')}
-      action={{ label: t('students.openBackups'), onPress: () => navigation.navigate('Backups') }}
-    />
+    <ScreenScrollView>
+      <EmptyState
+        illustration="students"
+        title={t('students.missingTitle')}
+        message={t('students.missingMessage')}
+        action={{ label: t('students.openBackups'), onPress: () => navigation.navigate('Backups') }}
+      />
+    </ScreenScrollView>
   );
 }
