@@ -155,5 +155,7 @@ export function createSampleRows(sampleStudents: SampleStudent[], nowMs: number)
     });
     addLessons(rows, student, nowMs);
   }
+  // Search orders notes by row id, which is the order of writing.
+  rows.notes.sort((first, second) => first.updatedAtMs - second.updatedAtMs);
   return rows;
 }
