@@ -37,6 +37,7 @@ function EventInputs({ title, startTimeMs }: { title: string; startTimeMs: numbe
         aria-label="Event start"
         type="datetime-local"
         defaultValue={formatInputTime(startTimeMs)}
+        style={{ flex: 1, width: 0 }}
         required
       />
     </>

@@ -1,8 +1,8 @@
-import { isNull, sql } from 'drizzle-orm';
+import { eq, isNull, sql } from 'drizzle-orm';
 import type { CalendarEvent } from '../domain/calendarEvent';
 import { planSync, rebuildStoredEvents } from '../domain/calendarSync/planSync';
 import type { MatchingInputs, ReadCoverage } from '../domain/calendarSync/syncModel';
-import { toLocalDate, type LocalDate } from '../domain/localDate';
+import { DAY_MS, toLocalDate, type LocalDate } from '../domain/localDate';
 import {
   applySyncPlan,
   matchAnyValue,
@@ -107,6 +107,17 @@ async function applyCalendarRead(
   );
 }
 
+/** A change of time zone can move a lesson to another local date. The planner covers the lessons that have an event. */
+async function refreshLocalDates(handle: DatabaseHandle, nowMs: number): Promise<void> {
+  const rows = await handle.values<[string, number, LocalDate]>(sql`
+    select id, start_time_ms, local_date from lessons
+    where status = 'scheduled' and start_time_ms >= ${nowMs - DAY_MS} and calendar_event_id is null`);
+  for (const [id, startTimeMs, storedDate] of rows) {
+    const localDate = toLocalDate(startTimeMs);
+    if (localDate !== storedDate) await handle.update(lessons).set({ localDate }).where(eq(lessons.id, id));
+  }
+}
+
 /**
  * Applies one sync. `read` is null when the calendar is unavailable. Resolves to the new trigger, or to null, with
  * nothing written, when the database no longer has the `trigger` that `read` was made for.
@@ -120,6 +131,7 @@ export async function saveCalendarSync(
   const previousState = await findSyncState(handle);
   const inputs = await getMatchingInputs(handle, tutorName);
 
+  await refreshLocalDates(handle, nowMs);
   // The device read comes first, so that an event that is gone does not become a lesson.
   const hasReadChanges = read !== null && (await applyCalendarRead(handle, read, inputs, nowMs));
   const state: SyncState = {

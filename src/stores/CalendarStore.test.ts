@@ -1,6 +1,7 @@
-import { insertStudent, listRows } from '../../test/builders';
+import { insertLesson, insertStudent, listRows } from '../../test/builders';
 import { createCalendarContext, createEvent } from '../../test/calendarContext';
 import { createTestContext } from '../../test/createTestContext';
+import { setTimeZone } from '../../test/setTimeZone';
 import { silenceWarnings } from '../../test/silenceWarnings';
 import { waitUntil } from '../../test/waitUntil';
 import { calendarSyncStates } from '../database/schema/calendar';
@@ -103,3 +104,19 @@ test.each(['working-day', 'long-names', 'one-year'])(
     expect(await listRows(database, lessons)).toEqual(expectedLessons);
   },
 );
+
+test('updates the local date of only unconfirmed lessons after a change of time zone', async () => {
+  const context = await createCalendarContext();
+  await insertLesson(context.database, { studentId: 'tom', start: '2027-01-11T20:00', status: 'held' });
+  await insertLesson(context.database, { studentId: 'tom', start: '2027-01-13T20:00' });
+  context.fakeCalendar.addEvent(createEvent('2027-01-15T20:00'));
+  await context.syncLessons();
+
+  setTimeZone('Asia/Tokyo');
+
+  expect((await context.syncLessons()).map((lesson) => lesson.localDate)).toEqual([
+    '2027-01-11',
+    '2027-01-14',
+    '2027-01-16',
+  ]);
+});

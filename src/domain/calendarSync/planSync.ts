@@ -5,6 +5,7 @@ import { pairLessons } from './pairLessons';
 import { planLessonChanges } from './planLessonChanges';
 import { planUnmatchedChanges } from './planUnmatchedChanges';
 import { relocateRules } from './relocateRules';
+import { restoreSeriesIds } from './restoreSeriesIds';
 import {
   getEventStartTime,
   getStoredIdentity,
@@ -38,18 +39,19 @@ function listUpdatedRules(storedRules: EventRule[], rules: EventRule[]): EventRu
   });
 }
 
-/** Returns the row changes that make the stored lessons agree with `input.events`, which are normalized and sorted by start. */
+/** Returns the row changes that make the stored lessons agree with `input.events`, which are sorted by start. */
 export function planSync(input: SyncInput): SyncPlan {
+  const calendarEvents = restoreSeriesIds(input);
   const linkEvents = createEventLinker(input);
-  let rules = input.coverage ? relocateRules(input.rules, input.events) : input.rules;
-  let events = linkEvents(input.events, rules);
+  let rules = input.coverage ? relocateRules(input.rules, calendarEvents) : input.rules;
+  let events = linkEvents(calendarEvents, rules);
   const pairedLessons = pairLessons(events, input);
 
   // An occurrence that Android detaches gets a new key and start, so only its lesson leads to its rule.
   const replacedKeys = findReplacedKeys(events, pairedLessons);
   if (replacedKeys.size > 0) {
-    rules = relocateRules(rules, input.events, replacedKeys);
-    events = linkEvents(input.events, rules);
+    rules = relocateRules(rules, calendarEvents, replacedKeys);
+    events = linkEvents(calendarEvents, rules);
   }
 
   const pairs = events.map((event, index) => ({ event, lesson: pairedLessons[index] }));

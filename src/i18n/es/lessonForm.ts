@@ -6,7 +6,7 @@ export const lessonForm: typeof english = {
   student: 'Estudiante',
   studentError: 'Elige con quién es la clase.',
   date: 'Fecha',
-  time: 'Hora de inicio',
+  time: 'Hora',
   duration: 'Duración',
   minutesUnit: 'minutos',
   commonDurations: 'Duraciones habituales en minutos',

@@ -6,11 +6,6 @@ export const calendar: typeof english = {
   hiddenCalendar: 'Masqué dans votre app de calendrier, il ne peut pas être lu',
   noCalendarsTitle: 'Aucun calendrier sur ce téléphone',
   noCalendarsMessage: 'Ajoutez votre compte de calendrier dans les réglages du téléphone, puis revenez ici.',
-  accessOffTitle: 'Accès au calendrier désactivé',
-  accessOffMessage:
-    'Autorisez-le pour que vos réservations apparaissent toutes seules. Votre calendrier ne quitte jamais ce téléphone.',
-  allowAccess: 'Autoriser l’accès',
-  readFailedTitle: 'Impossible de lire votre calendrier',
   historyHeading: 'Historique',
   trackingStartDate: 'Suivre les cours depuis le',
   trackingStartHint:
@@ -39,7 +34,7 @@ export const calendar: typeof english = {
     series: 'Toutes les répétitions de cet événement, sauf les cours déjà enregistrés.',
     title: 'Toujours pour ce titre. À éviter si plusieurs élèves réservent sous le même titre.',
   },
-  searchPlaceholder: 'Chercher ou saisir un nom',
+  searchPlaceholder: 'Chercher ou ajouter',
   likelyStudents: 'Suggestions',
   otherStudents: 'Autres élèves',
   allStudents: 'Vos élèves',

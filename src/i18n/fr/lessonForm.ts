@@ -6,7 +6,7 @@ export const lessonForm: typeof english = {
   student: 'Élève',
   studentError: 'Choisissez l’élève.',
   date: 'Date',
-  time: 'Heure de début',
+  time: 'Heure',
   duration: 'Durée',
   minutesUnit: 'minutes',
   commonDurations: 'Durées courantes en minutes',

@@ -1,10 +1,8 @@
-import CalendarOff from 'lucide-react-native/icons/calendar-off';
 import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { useAsyncAction } from '../../stores/useAsyncAction';
 import { useStores } from '../../stores/useStores';
 import { Banner } from '../../ui/Banner';
+import { useCalendarBanner } from '../schedule/useCalendarBanner';
 
 /** Renders nothing while the calendar permission is granted. */
 export const CalendarPermissionBanner = observer(function CalendarPermissionBanner({
@@ -12,19 +10,9 @@ export const CalendarPermissionBanner = observer(function CalendarPermissionBann
 }: {
   message: string;
 }): ReactElement | null {
-  const { t } = useTranslation();
   const { permissions } = useStores();
-  const requestAccess = useAsyncAction(() => permissions.requestOrOpenSettings('calendar'));
-  const status = permissions.statuses.calendar;
-  if (status === null || status === 'granted') return null;
-
-  const label = status === 'blocked' ? t('common.openSettings') : t('calendar.allowAccess');
-  return (
-    <Banner
-      icon={CalendarOff}
-      title={t('calendar.accessOffTitle')}
-      message={message}
-      action={{ label, onPress: requestAccess.run }}
-    />
-  );
+  const banner = useCalendarBanner();
+  return banner && permissions.statuses.calendar !== 'granted' ? (
+    <Banner {...banner} message={message} />
+  ) : null;
 });

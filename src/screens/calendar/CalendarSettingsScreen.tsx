@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import Link from 'lucide-react-native/icons/link';
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -14,7 +13,7 @@ import { IconTile } from '../../ui/IconTile';
 import { ListRow } from '../../ui/ListRow';
 import { Screen, ScreenScrollView } from '../../ui/Screen';
 import { SectionHeading } from '../../ui/SectionHeading';
-import { CalendarPermissionBanner } from './CalendarPermissionBanner';
+import { useCalendarBanner } from '../schedule/useCalendarBanner';
 import { CalendarSelectionList } from './CalendarSelectionList';
 
 const MAX_HISTORY_DAY_COUNT = 20 * 365;
@@ -22,7 +21,8 @@ const MAX_HISTORY_DAY_COUNT = 20 * 365;
 export const CalendarSettingsScreen = observer(function CalendarSettingsScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { calendar, clock, permissions, settings } = useStores();
+  const { clock, permissions, settings } = useStores();
+  const banner = useCalendarBanner();
   const saveStartDate = useAsyncAction((trackingStartDate: LocalDate) =>
     settings.updateSettings({ trackingStartDate }),
   );
@@ -30,15 +30,7 @@ export const CalendarSettingsScreen = observer(function CalendarSettingsScreen()
   return (
     <Screen header={{ title: t('calendar.settingsTitle') }}>
       <ScreenScrollView>
-        <CalendarPermissionBanner message={t('calendar.accessOffMessage')} />
-        {calendar.hasSyncFailed && (
-          <Banner
-            icon={TriangleAlert}
-            title={t('calendar.readFailedTitle')}
-            message={t('common.loadFailedMessage')}
-            action={{ label: t('common.retry'), onPress: () => calendar.syncCalendar() }}
-          />
-        )}
+        {banner && <Banner {...banner} />}
         {permissions.statuses.calendar === 'granted' && (
           <>
             <SectionHeading title={t('calendar.calendarsHeading')} />

@@ -44,7 +44,7 @@ function RuleRow({ rule }: { rule: RuleListItem }): ReactElement {
   return (
     <ListRow
       title={title}
-      subtitle={`${choiceText} · ${scopeText}`}
+      subtitle={`${choiceText}\n${scopeText}`}
       leading={
         rule.student ? <Avatar student={rule.student} size={36} /> : <IconTile icon={EyeOff} tone="neutral" />
       }

@@ -1,0 +1,45 @@
+import { removeCancelledPrefix, type CalendarEvent } from '../calendarEvent';
+import { indexByKey } from '../indexByKey';
+import { getMinuteOfDay } from '../localDate';
+import type { SyncInput } from './syncModel';
+
+function hasUnknownSeries(event: CalendarEvent): boolean {
+  return event.isDetached && event.seriesId === event.id;
+}
+
+function getWeeklySlotKey({ calendarId, title, originalStartTimeMs, startTimeMs }: CalendarEvent): string {
+  const slotStart = new Date(originalStartTimeMs ?? startTimeMs);
+  return `${calendarId}|${slotStart.getDay()}|${getMinuteOfDay(slotStart)}|${removeCancelledPrefix(title)}`;
+}
+
+/**
+ * iOS can give a detached occurrence a new id, and then reports nothing that names its series. The series is the
+ * stored one, or else the only one with the same title in the occurrence's original weekly slot.
+ */
+export function restoreSeriesIds({ events, lessons, unmatchedEvents }: SyncInput): CalendarEvent[] {
+  const titles = new Set(events.filter(hasUnknownSeries).map((event) => removeCancelledPrefix(event.title)));
+  if (titles.size === 0) return events;
+
+  const storedSeriesIds = new Map(
+    [...lessons, ...unmatchedEvents].map((row) => [row.calendarEventId, row.eventSeriesId]),
+  );
+  const regularOccurrences = events.filter((event) => event.seriesId !== null && !event.isDetached);
+  const readSeriesIds = new Set(regularOccurrences.map((event) => event.seriesId));
+  const occurrencesBySlot = indexByKey(
+    regularOccurrences.filter((event) => titles.has(event.title)),
+    getWeeklySlotKey,
+  );
+
+  function findSlotSeriesId(event: CalendarEvent): string | null | undefined {
+    const seriesIds = new Set(
+      occurrencesBySlot.get(getWeeklySlotKey(event))?.map((occurrence) => occurrence.seriesId),
+    );
+    return seriesIds.size === 1 ? [...seriesIds][0] : null;
+  }
+
+  return events.map((event) =>
+    hasUnknownSeries(event) && !readSeriesIds.has(event.id)
+      ? { ...event, seriesId: storedSeriesIds.get(event.id) ?? findSlotSeriesId(event) ?? event.id }
+      : event,
+  );
+}
