@@ -35,7 +35,8 @@ captureScreens('timer', {}, async ({ page, t, captureScreen, openRoute, pressBut
 
 captureScreens('note editor', {}, async ({ page, t, captureScreen, openRoute, pressButton }) => {
   const getField = (name) => page.getByRole('textbox', { name: t(`common.noteFields.${name}`) });
-  await openRoute('NoteEditor', { lessonId: 'lucia-week0' });
+  await openRoute('Briefing', { lessonId: 'lucia-week0' });
+  await pressButton(t('briefing.writeNote'));
   await getField('coveredText').waitFor();
   await captureScreen('note-empty');
   await pressButton(t('note.sameAsPlanned'));

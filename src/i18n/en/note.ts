@@ -21,7 +21,7 @@ export const note = {
   newTag: 'Tag',
   followUp: 'Follow-up',
   saved: 'Note saved',
-  nextNote: 'Next: {{name}}',
+  nextNote: 'Next note',
   unsavedTitle: 'Unsaved changes',
   unsavedChanges: 'These changes aren’t in the saved note yet.',
   discardChanges: 'Discard changes',

@@ -23,7 +23,7 @@ export const note: typeof english = {
   newTag: 'Etiqueta',
   followUp: 'Seguimiento',
   saved: 'Nota guardada',
-  nextNote: 'Siguiente: {{name}}',
+  nextNote: 'Siguiente nota',
   unsavedTitle: 'Cambios sin guardar',
   unsavedChanges: 'Estos cambios aún no están en la nota guardada.',
   discardChanges: 'Descartar cambios',

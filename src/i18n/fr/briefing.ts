@@ -28,6 +28,6 @@ export const briefing: typeof english = {
     'Écrivez une note à la fin\u00a0: la prochaine fois, le programme, les devoirs et les erreurs vous attendront ici.',
   startTimer: 'Minuteur',
   openTimer: 'Voir le minuteur',
-  writeNote: 'Écrire la note',
-  editNote: 'Modifier la note',
+  writeNote: 'Rédiger',
+  editNote: 'Modifier',
 };

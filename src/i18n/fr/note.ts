@@ -23,7 +23,7 @@ export const note: typeof english = {
   newTag: 'Étiquette',
   followUp: 'Suivi',
   saved: 'Note enregistrée',
-  nextNote: 'Suivante\u00a0: {{name}}',
+  nextNote: 'Note suivante',
   unsavedTitle: 'Modifications non enregistrées',
   unsavedChanges: 'Ces modifications ne sont pas encore dans la note enregistrée.',
   discardChanges: 'Abandonner les modifications',

@@ -1,16 +1,22 @@
+import Check from 'lucide-react-native/icons/check';
 import FilePen from 'lucide-react-native/icons/file-pen';
 import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import type { LessonSummary } from '../../database/lessonSummaries';
 import type { NoteValues } from '../../domain/noteContent';
 import type { DraftAutosaver } from '../../stores/DraftAutosaver';
 import { useStores } from '../../stores/useStores';
 import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
+import { IconButton } from '../../ui/IconButton';
 import { ScreenHeader } from '../../ui/ScreenHeader';
 import { useLessonTimeText } from '../briefing/useLessonTimeText';
 import type { NoteFormState } from './useNoteForm';
+
+/** Below this width, a text button leaves no room for the student's name. */
+const MIN_LABELLED_SAVE_WIDTH = 340;
 
 interface NoteHeaderProps {
   lesson: LessonSummary;
@@ -26,12 +32,20 @@ export const NoteHeader = observer(function NoteHeader({
   const { t } = useTranslation();
   const timeText = useLessonTimeText(lesson);
   const { status } = autosaver;
+  const { width, fontScale } = useWindowDimensions();
+  const isCompact = width / fontScale < MIN_LABELLED_SAVE_WIDTH;
   return (
     <ScreenHeader
       navigationButton="close"
       title={lesson.studentName}
       subtitle={status === 'none' ? timeText : `${timeText} · ${t(`note.draftStatus.${status}`)}`}
-      actions={<Button label={t('common.save')} size="medium" onPress={onSave} />}
+      actions={
+        isCompact ? (
+          <IconButton icon={Check} label={t('common.save')} variant="primary" onPress={onSave} />
+        ) : (
+          <Button label={t('common.save')} size="medium" onPress={onSave} />
+        )
+      }
     />
   );
 });

@@ -169,7 +169,7 @@ test('offers the next due note after saving', async () => {
   await renderApp(context, 'NoteEditor', { lessonId: context.lesson.id });
 
   await pressButton('Save');
-  await pressButton('Next: Lucía Ortega');
+  await pressButton('Next note');
 
   expect(await screen.findByText('Yesterday, 18:00–18:50')).toBeOnTheScreen();
 });

@@ -39,7 +39,7 @@ export function useSaveNote(lessonId: string, { form, autosaver }: NoteFormState
     toasts.showSuccess(
       t('note.saved'),
       nextLesson && {
-        label: t('note.nextNote', { name: nextLesson.studentName }),
+        label: t('note.nextNote'),
         onPress: () => navigationRef.navigate('NoteEditor', { lessonId: nextLesson.id }),
       },
     );

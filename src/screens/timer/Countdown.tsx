@@ -15,7 +15,11 @@ import { spacing } from '../../ui/theme/tokens';
 import { useTheme } from '../../ui/theme/useTheme';
 
 const MAX_RING_SIZE = 312;
+const MIN_RING_SIZE = 180;
 const RING_WIDTH = 12;
+/** The header, heading, tags and footer, which should fit on the screen with the ring. */
+const RESERVED_HEIGHT = 520;
+const MAX_LARGE_NAME_LENGTH = 18;
 
 function useKeepAwake(): void {
   const { keepAwake } = useServices();
@@ -59,7 +63,7 @@ export const Countdown = observer(function Countdown({ timer }: { timer: ActiveT
   const remainingMs = Math.min(getRemainingMs(timer, useStores().clock.nowMs), timer.durationMs);
   const isOvertime = remainingMs <= -SECOND_MS;
   const isPaused = timer.pausedAtMs !== null;
-  const size = Math.min(MAX_RING_SIZE, width * 0.78, height * 0.37);
+  const size = Math.max(MIN_RING_SIZE, Math.min(MAX_RING_SIZE, width * 0.78, height - RESERVED_HEIGHT));
   const digits = formatCountdown(remainingMs);
   const fontSize = size * (digits.length > 6 ? 0.19 : 0.24);
   const runningColor = isOvertime ? colors.warning : colors.accent;
@@ -69,7 +73,13 @@ export const Countdown = observer(function Countdown({ timer }: { timer: ActiveT
   return (
     <Column gap="lg" style={styles.container}>
       <Column gap="xs" style={styles.heading}>
-        <Text role="heading" variant="largeTitle" isCentered numberOfLines={2} maxFontSizeMultiplier={1.3}>
+        <Text
+          role="heading"
+          variant={timer.studentName.length > MAX_LARGE_NAME_LENGTH ? 'smallTitle' : 'largeTitle'}
+          isCentered
+          numberOfLines={2}
+          maxFontSizeMultiplier={1.3}
+        >
           {timer.studentName}
         </Text>
         <Text color="textSecondary" isCentered>

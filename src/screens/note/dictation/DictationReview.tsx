@@ -6,6 +6,8 @@ import { ListCard } from '../../../ui/Card';
 import { ErrorTagPicker } from '../../errorTags/ErrorTagPicker';
 import { NoteField } from '../NoteField';
 
+const COLLAPSED_TAG_COUNT = 2;
+
 interface DictationReviewProps {
   content: NoteContent;
   errorTags: StoredErrorTag[];
@@ -34,7 +36,7 @@ export function DictationReview({ content, errorTags, onChange }: DictationRevie
             <ErrorTagPicker
               errorTags={errorTags}
               selectedIds={content.errorTagIds}
-              collapsedTagCount={0}
+              collapsedTagCount={COLLAPSED_TAG_COUNT}
               onToggle={(id) =>
                 onChange({ ...content, errorTagIds: toggleErrorTagId(content.errorTagIds, id) })
               }

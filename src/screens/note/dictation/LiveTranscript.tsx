@@ -16,6 +16,14 @@ import { Column, Row } from '../../../ui/Stack';
 import { Text } from '../../../ui/Text';
 import type { Dictation } from './useDictation';
 
+const MAX_LIVE_WORD_COUNT = 45;
+
+/** Keeps the words that are being spoken in view. */
+function getLatestWords(text: string): string {
+  const words = text.split(' ');
+  return words.length > MAX_LIVE_WORD_COUNT ? `…${words.slice(-MAX_LIVE_WORD_COUNT).join(' ')}` : text;
+}
+
 interface LiveTranscriptProps {
   dictation: Dictation;
   locales: SpeechLocale[];
@@ -72,7 +80,7 @@ export const LiveTranscript = observer(function LiveTranscript({
             <Text color="textSecondary">{getTranslator(language)('dictation.example')}</Text>
           </Column>
         ) : (
-          <Text variant="smallTitle">{text}</Text>
+          <Text variant="smallTitle">{isListening ? getLatestWords(text) : text}</Text>
         )}
       </Card>
     </>
