@@ -1,4 +1,4 @@
-import { and, asc, count, eq, gt, inArray, isNull, sql, type SQL } from 'drizzle-orm';
+import { and, asc, count, eq, gt, isNull, sql, type SQL } from 'drizzle-orm';
 import type { Money } from '../domain/currency';
 import { calculateLessonAmount, type LessonPricing } from '../domain/lessonAmount';
 import type { LessonStatus } from '../domain/lessonStatus';
@@ -59,15 +59,13 @@ const PRIVATE_STUDENT_IDS = sql`(
   where id not in (select student_id from price_records where effective_from_date is null)
 )`;
 
-// The unary plus keeps SQLite from choosing the package index, where most rows are null.
-function matchUnpaidLessons(studentId?: string): SQL | undefined {
-  return and(
-    studentId === undefined
-      ? inArray(lessons.studentId, PRIVATE_STUDENT_IDS)
-      : eq(lessons.studentId, studentId),
-    sql`${lessons.isCharged} = 1 and ${lessons.paidAtMs} is null and +${lessons.packageId} is null`,
-    sql`${LESSON_PLATFORM} = 'private'`,
-  );
+// Without INDEXED BY, SQLite chooses the package index, where most rows are null.
+function matchUnpaidLessons(studentId?: string): SQL {
+  const studentIds = studentId === undefined ? PRIVATE_STUDENT_IDS : sql`(${studentId})`;
+  return sql`${LESSON_PLATFORM} = 'private' and lessons.rowid in (
+    select rowid from lessons indexed by lessons_unpaid
+    where student_id in ${studentIds} and is_charged = 1 and paid_at_ms is null and package_id is null
+  )`;
 }
 
 function getGrossAmount(pricing: LessonPricing): Money | null {

@@ -1,9 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
-import { useWindowDimensions } from 'react-native';
 import { ListRow } from '../../ui/ListRow';
 import { Text } from '../../ui/Text';
-
-const MIN_INLINE_WIDTH = 340;
+import { useIsCompactLayout } from '../schedule/useIsCompactLayout';
 
 interface AmountRowProps {
   title: string;
@@ -18,9 +16,9 @@ interface AmountRowProps {
 
 /** A row with a trailing amount, which moves below the title on a narrow screen or with large text. */
 export function AmountRow({ subtitle, amountText, isMuted, ...rowProps }: AmountRowProps): ReactElement {
-  const { width, fontScale } = useWindowDimensions();
-  if (width / fontScale < MIN_INLINE_WIDTH)
-    return <ListRow {...rowProps} subtitle={[amountText, subtitle].filter(Boolean).join(' · ')} />;
+  const isCompact = useIsCompactLayout();
+  if (isCompact)
+    return <ListRow {...rowProps} subtitle={[amountText, subtitle].filter(Boolean).join('\n')} />;
 
   return (
     <ListRow
