@@ -6,6 +6,7 @@ import { packages, priceRecords } from '../src/database/schema/money';
 import { homework, noteErrorTags, notes } from '../src/database/schema/notes';
 import { students } from '../src/database/schema/students';
 import { MINUTE_MS, toLocalDate } from '../src/domain/localDate';
+import { formatCharacterTokens } from '../src/domain/searchTerms';
 
 // Builders write rows directly, so that a test's arrangement does not depend on the code under test.
 
@@ -64,7 +65,10 @@ export function insertLesson(
 export function insertNote(database: Database, lesson, { errorTagIds = [], ...noteTexts } = {}) {
   const { id: lessonId, studentId } = lesson;
   return database.write(async (handle) => {
-    await handle.insert(notes).values({ lessonId, updatedAtMs: lesson.endTimeMs, ...noteTexts });
+    const characterTokens = formatCharacterTokens(Object.values(noteTexts).join(' '));
+    await handle
+      .insert(notes)
+      .values({ lessonId, characterTokens, updatedAtMs: lesson.endTimeMs, ...noteTexts });
     await insertRows(
       handle,
       noteErrorTags,

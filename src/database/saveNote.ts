@@ -6,6 +6,7 @@ import {
   type NoteTextField,
   type NoteValues,
 } from '../domain/noteContent';
+import { formatCharacterTokens } from '../domain/searchTerms';
 import { confirmLesson } from './confirmLessons';
 import type { DatabaseHandle } from './Database';
 import { insertRows } from './insertRows';
@@ -28,7 +29,12 @@ export async function saveNote(
   handle: DatabaseHandle,
   { lessonId, values, nowMs }: { lessonId: string; values: NoteValues; nowMs: number },
 ): Promise<void> {
-  const columns = { ...getValidatedTexts(values), updatedAtMs: nowMs };
+  const texts = getValidatedTexts(values);
+  const columns = {
+    ...texts,
+    characterTokens: formatCharacterTokens(Object.values(texts).join(' ')),
+    updatedAtMs: nowMs,
+  };
   const lesson = await handle
     .update(lessons)
     .set({ isNoteResolved: true })

@@ -127,3 +127,15 @@ test('accepts a query of thousands of words', async () => {
 
   expect((await runSearch(searchText)).notes).toEqual([]);
 });
+
+test('does not match a character token as a word', async () => {
+  await insertLessonNote({ coveredText: '日本語' });
+
+  expect((await runSearch('u')).notes).toEqual([]);
+});
+
+test('does not match characters that a space separates', async () => {
+  await insertLessonNote({ coveredText: '今日 本当' });
+
+  expect((await runSearch('日本')).notes).toEqual([]);
+});

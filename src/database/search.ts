@@ -1,8 +1,13 @@
 import { and, desc, eq, isNotNull, or, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import type { LocalDate } from '../domain/localDate';
 import { normalizeText } from '../domain/normalizeText';
-import { NOTE_TEXT_FIELDS, type NoteTextField } from '../domain/noteContent';
-import { hasSearchTerms, parseSearchTerms, type SearchTerms } from '../domain/searchTerms';
+import type { NoteTextField } from '../domain/noteContent';
+import {
+  formatCharacterTokens,
+  hasSearchTerms,
+  parseSearchTerms,
+  type SearchTerms,
+} from '../domain/searchTerms';
 import type { DatabaseHandle } from './Database';
 import { lessons } from './schema/lessons';
 import { notes } from './schema/notes';
@@ -66,16 +71,13 @@ function searchStudents(
     .limit(limit);
 }
 
-// Descending id is the order of writing. Both scans yield it directly, so they stop after `limit` matches.
+// Descending id is the order of writing. The index yields it directly, so it stops after `limit` matches.
 function selectMatchingNoteIds({ prefixes, substrings }: SearchTerms, limit: number): SQL {
-  const textColumns = NOTE_TEXT_FIELDS.map((field) => notes[field]);
-  const matchesSubstrings = matchSubstrings(textColumns, substrings) ?? sql`true`;
-  if (prefixes.length === 0)
-    return sql`select id from notes where ${matchesSubstrings} order by id desc limit ${limit}`;
-  return sql`
-    select notes.id from note_search cross join notes on notes.id = note_search.rowid
-    where note_search match ${formatMatchExpression(prefixes)} and ${matchesSubstrings}
-    order by note_search.rowid desc limit ${limit}`;
+  const matchExpression = [
+    ...prefixes.map((prefix) => `body : ${formatMatchExpression([prefix])}`),
+    ...substrings.map((substring) => `characters : "${formatCharacterTokens(substring)}"`),
+  ].join(' AND ');
+  return sql`select rowid from note_search where note_search match ${matchExpression} order by rowid desc limit ${limit}`;
 }
 
 function searchNotes(handle: DatabaseHandle, terms: SearchTerms, limit: number): Promise<NoteSearchResult[]> {

@@ -33,6 +33,16 @@ export function parseSearchTerms(searchText: string): SearchTerms {
   };
 }
 
+/**
+ * Spells each character of the scripts without case as one index token, such as "u65e5", so that a substring is a
+ * phrase. A lone "u" ends each run, which keeps a phrase from spanning two runs.
+ */
+export function formatCharacterTokens(text: string): string {
+  return (text.normalize('NFC').match(UNCASED_RUN_PATTERN) ?? [])
+    .map((run) => [...run].map((character) => `u${character.codePointAt(0)?.toString(16)}`).join(' '))
+    .join(' u ');
+}
+
 export function hasSearchTerms({ prefixes, substrings }: SearchTerms): boolean {
   return prefixes.length + substrings.length > 0;
 }

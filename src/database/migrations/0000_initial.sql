@@ -155,6 +155,7 @@ CREATE TABLE `notes` (
 	`homework_text` text DEFAULT '' NOT NULL,
 	`plan_text` text DEFAULT '' NOT NULL,
 	`other_notes_text` text DEFAULT '' NOT NULL,
+	`character_tokens` text DEFAULT '' NOT NULL,
 	`updated_at_ms` integer NOT NULL,
 	FOREIGN KEY (`lesson_id`) REFERENCES `lessons`(`id`) ON UPDATE no action ON DELETE cascade
 );
@@ -224,14 +225,15 @@ FROM (
   SELECT NULL, id, concat_ws(' ', name, match_keys, goal, notes) FROM students
 );
 --> statement-breakpoint
--- Only cased letters and numbers form tokens. Other scripts are matched as substrings, without the index.
+-- Only cased letters and numbers form tokens. The characters column spells the other scripts with them.
 CREATE VIRTUAL TABLE note_search USING fts5(
-  body, content = '', contentless_delete = 1, prefix = '1 2 3',
+  body, characters, content = '', contentless_delete = 1, prefix = '1 2 3',
   tokenize = "unicode61 remove_diacritics 2 categories 'Lu Ll Lt N*'"
 );
 --> statement-breakpoint
 CREATE TRIGGER note_search_after_insert AFTER INSERT ON notes BEGIN
-  INSERT INTO note_search (rowid, body) SELECT note_id, body FROM search_documents WHERE note_id = new.id;
+  INSERT INTO note_search (rowid, body, characters)
+  SELECT note_id, body, new.character_tokens FROM search_documents WHERE note_id = new.id;
 END;
 --> statement-breakpoint
 CREATE TRIGGER note_search_after_delete AFTER DELETE ON notes BEGIN
@@ -240,7 +242,8 @@ END;
 --> statement-breakpoint
 CREATE TRIGGER note_search_after_update AFTER UPDATE ON notes BEGIN
   DELETE FROM note_search WHERE rowid = old.id;
-  INSERT INTO note_search (rowid, body) SELECT note_id, body FROM search_documents WHERE note_id = new.id;
+  INSERT INTO note_search (rowid, body, characters)
+  SELECT note_id, body, new.character_tokens FROM search_documents WHERE note_id = new.id;
 END;
 --> statement-breakpoint
 -- The id is a column, because VACUUM can renumber the implicit rowid of students.

@@ -16,6 +16,8 @@ export const notes = sqliteTable('notes', {
   homeworkText: createTextColumn(),
   planText: createTextColumn(),
   otherNotesText: createTextColumn(),
+  /** formatCharacterTokens of the five texts, for the search index. SQL cannot derive it in linear time. */
+  characterTokens: createTextColumn(),
   updatedAtMs: integer().notNull(),
 });
 
