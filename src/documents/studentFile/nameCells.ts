@@ -1,4 +1,4 @@
-export const MAX_NAME_LENGTH = 100;
+import { MAX_STUDENT_NAME_LENGTH } from '../../domain/studentName';
 
 const SUMMARY_ROW_PATTERN =
   /^((sub|sous-|grand )?totals?|totales|totaux|sum|suma|somme|average|promedio|moyenne) ?:?$/i;
@@ -9,7 +9,7 @@ export type NameProblem = 'missingName' | 'nameTooLong' | 'garbledName' | 'inval
 
 export function findNameProblem(name: string): NameProblem | null {
   if (name === '') return 'missingName';
-  if (name.length > MAX_NAME_LENGTH) return 'nameTooLong';
+  if (name.length > MAX_STUDENT_NAME_LENGTH) return 'nameTooLong';
   if (GARBLED_TEXT_PATTERN.test(name)) return 'garbledName';
   const isName = /\p{L}/u.test(name) && !/\p{Cc}|^#/u.test(name) && !SUMMARY_ROW_PATTERN.test(name);
   return isName ? null : 'invalidName';

@@ -1,3 +1,4 @@
+import { MAX_STUDENT_NAME_LENGTH } from '../../domain/studentName';
 import { getCurrencyExponent } from '../../domain/currency';
 import type { Language } from '../../domain/language';
 import { FULL_BASIS_POINTS } from '../../domain/lessonAmount';
@@ -5,7 +6,7 @@ import { MAX_AMOUNT_MINOR_UNITS } from '../../domain/parseAmount';
 import type { TeachingPlatform } from '../../domain/platform';
 import { resolveCurrencyMarker } from './currencyMarkers';
 import type { Column, ColumnKind } from './findHeader';
-import { findNameProblem, joinNameParts, MAX_NAME_LENGTH, type NameProblem } from './nameCells';
+import { findNameProblem, joinNameParts, type NameProblem } from './nameCells';
 import {
   inferDecimalSeparator,
   parseNumber,
@@ -179,7 +180,7 @@ export function parseStudentRows(
     const name = parseName(row, format);
     const result = parseStudent(name, row, format, conventions);
     if ('reason' in result) {
-      invalidRows.push({ ...result, rowNumber: row.rowNumber, name: name.slice(0, MAX_NAME_LENGTH) });
+      invalidRows.push({ ...result, rowNumber: row.rowNumber, name: name.slice(0, MAX_STUDENT_NAME_LENGTH) });
     } else {
       students.push(result);
     }

@@ -49,7 +49,7 @@ test('refuses a blank name', () => {
 });
 
 test('names the limit of a text that is too long', () => {
-  expect(parseForm({ name: 'a'.repeat(201) }).error.issues).toMatchObject([
-    { message: 'Use at most 200 characters.' },
+  expect(parseForm({ name: 'a'.repeat(101) }).error.issues).toMatchObject([
+    { message: 'Use at most 100 characters.' },
   ]);
 });

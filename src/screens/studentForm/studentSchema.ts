@@ -1,4 +1,5 @@
 import * as z from 'zod/mini';
+import { MAX_STUDENT_NAME_LENGTH } from '../../domain/studentName';
 import type { StudentProfile } from '../../database/students';
 import { LANGUAGES } from '../../domain/language';
 import { parseMeetingUrl } from '../../domain/meetingUrl';
@@ -8,7 +9,6 @@ import { STUDENT_LEVELS } from '../../domain/studentLevel';
 import type { Translate } from '../../i18n/translator';
 import { createPriceSchema, type PriceFormValues } from '../prices/priceSchema';
 
-const MAX_NAME_LENGTH = 200;
 const MAX_SHORT_TEXT_LENGTH = 2000;
 
 export interface StudentFormValues extends Omit<StudentProfile, 'matchKeys'> {
@@ -37,7 +37,7 @@ export function createStudentSchema(t: Translate): z.ZodMiniType<StudentFormOutp
   }
 
   return z.object({
-    name: createTextSchema(MAX_NAME_LENGTH).check(
+    name: createTextSchema(MAX_STUDENT_NAME_LENGTH).check(
       z.overwrite(collapseSpaces),
       z.minLength(1, t('studentForm.nameRequired')),
     ),

@@ -1,0 +1,1 @@
+export const MAX_STUDENT_NAME_LENGTH = 100;
