@@ -1,4 +1,4 @@
-import type { TextProps } from 'react-native';
+import { Dimensions, type TextProps } from 'react-native';
 
 interface Fiber {
   return: Fiber | null;
@@ -18,6 +18,8 @@ function getMaxFontScale(element: Element): number {
 
 /** Enlarges text as the phone's text size setting does. */
 export function emulateFontScale(fontScale: number): void {
+  const getDimensions = Dimensions.get.bind(Dimensions);
+  Dimensions.get = (name) => Object.assign(getDimensions(name), { fontScale });
   const scaledElements = new WeakSet<Element>();
 
   new MutationObserver(() => {

@@ -1,5 +1,5 @@
 import X from 'lucide-react-native/icons/x';
-import { useEffect, useEffectEvent, useState, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Modal, Pressable, ScrollView, StyleSheet } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
@@ -11,6 +11,7 @@ import { Text } from './Text';
 import { radius, spacing, TRANSITION_DURATION_MS } from './theme/tokens';
 import { createStylesHook } from './theme/useTheme';
 import { useTransitionValue } from './useTransitionValue';
+import { useLatestCallback } from './useLatestCallback';
 
 const SLIDE_DISTANCE = 80;
 
@@ -40,7 +41,7 @@ export function Sheet({ title, subtitle, onClose, children, renderFooter }: Shee
     [progress],
   );
 
-  const finishClosing = useEffectEvent(() => {
+  const finishClosing = useLatestCallback(() => {
     onClose();
     // iOS cannot present a share sheet or another modal until this one is unmounted.
     if (closeRequest?.afterClose) setTimeout(closeRequest.afterClose);
@@ -48,9 +49,9 @@ export function Sheet({ title, subtitle, onClose, children, renderFooter }: Shee
 
   useEffect(() => {
     if (!closeRequest) return undefined;
-    const timeoutId = setTimeout(() => finishClosing(), TRANSITION_DURATION_MS);
+    const timeoutId = setTimeout(finishClosing, TRANSITION_DURATION_MS);
     return () => clearTimeout(timeoutId);
-  }, [closeRequest]);
+  }, [closeRequest, finishClosing]);
 
   const closeSheet: CloseSheet = (afterClose) => setCloseRequest((request) => request ?? { afterClose });
 

@@ -1,7 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { observer } from 'mobx-react-lite';
-import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { Student } from '../../database/schema/students';
@@ -16,6 +16,7 @@ import { useDiscardConfirmation } from '../../ui/form/useDiscardConfirmation';
 import { Screen, ScreenScrollView } from '../../ui/Screen';
 import { SectionHeading } from '../../ui/SectionHeading';
 import { Text } from '../../ui/Text';
+import { useLatestCallback } from '../../ui/useLatestCallback';
 import { PriceFields } from '../prices/PriceFields';
 import { getPriceFormValues } from '../prices/priceSchema';
 import { DeleteStudentButton } from './DeleteStudentButton';
@@ -82,12 +83,12 @@ export const StudentForm = observer(function StudentForm(props: StudentFormProps
   }
 
   const saveAction = useAsyncAction(() => handleSubmit(saveOutput)(), t('common.saveFailed'));
-  const resumeSave = useEffectEvent(saveAction.run);
+  const resumeSave = useLatestCallback(saveAction.run);
   const shouldResumeSave = isBlockedByLimit && isUnlocked && isFocused;
 
   useEffect(() => {
     if (shouldResumeSave) void resumeSave();
-  }, [shouldResumeSave]);
+  }, [resumeSave, shouldResumeSave]);
 
   return (
     <Screen

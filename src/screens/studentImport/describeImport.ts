@@ -1,5 +1,5 @@
+import { MAX_STUDENT_NAME_LENGTH } from '../../domain/studentName';
 import type { DuplicateRow } from '../../documents/studentFile/findDuplicates';
-import { MAX_NAME_LENGTH } from '../../documents/studentFile/nameCells';
 import type { InvalidRow, ParsedStudent } from '../../documents/studentFile/parseStudentRows';
 import {
   MAX_FILE_MEGABYTES,
@@ -52,7 +52,10 @@ export function describeStudent(student: ParsedStudent, t: Translate, formatters
 
 export function describeSkippedRow(row: DuplicateRow | InvalidRow, t: Translate): string {
   if ('reason' in row)
-    return t(`studentImport.rowProblems.${row.reason}`, { text: row.cellText, maxLength: MAX_NAME_LENGTH });
+    return t(`studentImport.rowProblems.${row.reason}`, {
+      text: row.cellText,
+      maxLength: MAX_STUDENT_NAME_LENGTH,
+    });
   return row.originalRowNumber === null
     ? t('studentImport.alreadyAdded')
     : t('studentImport.repeatsRow', { rowNumber: row.originalRowNumber });

@@ -3,7 +3,7 @@ import Pause from 'lucide-react-native/icons/pause';
 import PenLine from 'lucide-react-native/icons/pen-line';
 import Play from 'lucide-react-native/icons/play';
 import { observer } from 'mobx-react-lite';
-import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { LessonNote } from '../../database/lessonViews';
 import { useAsyncAction } from '../../stores/useAsyncAction';
@@ -12,6 +12,7 @@ import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
 import { ErrorState } from '../../ui/QueryView';
 import { Screen, ScreenScrollView } from '../../ui/Screen';
+import { useLatestCallback } from '../../ui/useLatestCallback';
 import { Countdown } from './Countdown';
 import { TimerTagsCard } from './TimerTagsCard';
 
@@ -38,8 +39,8 @@ export const TimerView = observer(function TimerView({
     }
   }
 
-  const startTimerInEffect = useEffectEvent(startTimer);
-  useEffect(() => void startTimerInEffect(), []);
+  const startTimerInEffect = useLatestCallback(startTimer);
+  useEffect(() => void startTimerInEffect(), [startTimerInEffect]);
 
   const openNoteEditor = (): void =>
     navigation.dispatch(StackActions.replace('NoteEditor', { lessonId: lesson.id }));
