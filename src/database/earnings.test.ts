@@ -1,5 +1,6 @@
 import { insertPriceRecord, insertStudent } from '../../test/builders';
 import { createMoneyContext, DECEMBER, JANUARY } from '../../test/createMoneyContext';
+import { createTestContext } from '../../test/createTestContext';
 import { setTimeZone } from '../../test/setTimeZone';
 import { calculateHourlyNet } from '../domain/calculateEarnings';
 import { getEarnings } from './earnings';
@@ -119,4 +120,15 @@ test('gives 36.00 an hour for 30.00 in 50 minutes', async () => {
   await holdLesson('2027-01-04T10:00');
 
   expect(calculateHourlyNet((await getTotals()).earned)).toBe(3600);
+});
+
+test('runs as many statements for a year of 30 students as for none', async () => {
+  async function countStatements(scenario) {
+    const { database } = await createTestContext({ scenario });
+    const executeStatement = jest.spyOn(database.driver, 'executeStatement');
+    await database.read((handle) => getEarnings(handle, { ...JANUARY, nowMs: 0 }));
+    return executeStatement.mock.calls.length;
+  }
+
+  expect(await countStatements('one-year')).toBe(await countStatements('empty'));
 });

@@ -78,6 +78,8 @@ const LessonPriceForm = observer(function LessonPriceForm({
   }
 
   async function saveOverride(override: PriceOverride | null): Promise<void> {
+    // Removing an override assigns a package credit, which must not happen to a lesson that had no override.
+    if (override === null && getPriceKind(charge) === 'usual') return closeForm();
     await writeWithUndo({
       lessonIds: [charge.id],
       message: t('prices.saved'),

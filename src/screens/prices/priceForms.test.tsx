@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { listRows } from '../../../test/builders';
+import { insertPackage, listRows } from '../../../test/builders';
 import { createMoneyScreenContext } from '../../../test/createMoneyScreenContext';
 import {
   answerDialog,
@@ -64,4 +64,15 @@ test('saves a Preply trial with the trial commission', async () => {
   expect(await listRows(context.database, lessons)).toMatchObject([
     { isTrial: true, overridePriceMinorUnits: 1000, overrideCommissionBasisPoints: 10_000 },
   ]);
+});
+
+test('uses no package credit when the usual price is saved unchanged', async () => {
+  const context = await createMoneyScreenContext({ lessons: [HELD_LESSON] });
+  await insertPackage(context.database, { studentId: context.studentId });
+  await renderApp(context, 'LessonPrice', { lessonId: context.lessonIds[0] });
+
+  await pressButton('Save');
+
+  await screen.findByRole('button', { name: 'Open menu' });
+  expect(await listRows(context.database, lessons)).toMatchObject([{ packageId: null }]);
 });
