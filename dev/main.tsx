@@ -2,6 +2,7 @@ import { createRoot } from 'react-dom/client';
 import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 import { App } from '../src/App';
 import { navigationRef } from '../src/navigation/navigationRef';
+import { createDatabaseFailureSwitch } from './browser/createDatabaseFailureSwitch';
 import { createPreviewServices, type PreviewServices } from './browser/createPreviewServices';
 import { emulateFontScale } from './browser/emulateFontScale';
 import { parsePreviewOptions } from './browser/previewOptions';
@@ -16,6 +17,7 @@ declare global {
     previewServices: PreviewServices;
     previewNavigation: typeof navigationRef;
     getDatabaseIdleMs: () => number;
+    setDatabaseFailure: (shouldFail: boolean) => void;
   }
 }
 
@@ -29,6 +31,7 @@ async function startPreview(rootElement: HTMLElement): Promise<void> {
   window.previewServices = services;
   window.previewNavigation = navigationRef;
   window.getDatabaseIdleMs = trackDatabaseActivity(services.databaseFiles);
+  window.setDatabaseFailure = createDatabaseFailureSwitch(services.databaseFiles);
   document.documentElement.lang = options.languageTag;
   if (options.fontScale !== 1) emulateFontScale(options.fontScale);
 

@@ -18,9 +18,18 @@ export interface CaptureContext {
   t: Translate;
   /** Saves screenshots/<variant>/<name>.png and checks the screen with axe. */
   captureScreen: (name: string) => Promise<void>;
+  /** Runs `openScreen` while every query fails, captures the error state, and then recovers with its retry button. */
+  captureLoadError: (name: string, openScreen: () => Promise<unknown>) => Promise<void>;
+  /** While true, every query and write fails. */
+  setDatabaseFailure: (shouldFail: boolean) => Promise<void>;
   pressButton: (name: string | RegExp) => Promise<void>;
   openDrawerScreen: (routeName: string) => Promise<void>;
   openRoute: (routeName: string, routeParams?: object) => Promise<void>;
+}
+
+async function waitUntilIdle(page: Page) {
+  await page.waitForTimeout(SETTLE_DURATION_MS);
+  await page.waitForFunction((idleMs) => window.getDatabaseIdleMs() > idleMs, SETTLE_DURATION_MS);
 }
 
 async function checkAccessibility(page: Page, name: string) {
@@ -60,18 +69,39 @@ export function captureScreens(
           [routeName, routeParams],
         );
 
+      const setDatabaseFailure = (shouldFail: boolean) =>
+        page.evaluate((value) => window.setDatabaseFailure(value), shouldFail);
+
+      async function captureScreen(name: string) {
+        await waitUntilIdle(page);
+        await page.screenshot({ path: `screenshots/${variantName}/${name}.png` });
+        if (variantName === 'light') await checkAccessibility(page, name);
+      }
+
+      async function captureLoadError(name: string, openScreen: () => Promise<unknown>) {
+        const errorHeading = page.getByRole('heading', { name: t('common.loadFailedTitle') });
+        await waitUntilIdle(page);
+        await setDatabaseFailure(true);
+        await openScreen();
+        await errorHeading.first().waitFor();
+        await captureScreen(name);
+        await setDatabaseFailure(false);
+        await page
+          .getByRole('button', { name: t('common.retry') })
+          .last()
+          .click();
+        await expect(errorHeading).toHaveCount(0);
+      }
+
       await steps({
         page,
         t,
+        captureScreen,
+        captureLoadError,
+        setDatabaseFailure,
         pressButton,
         openRoute,
         openDrawerScreen: (routeName) => openRoute('Main', { screen: routeName }),
-        async captureScreen(name) {
-          await page.waitForTimeout(SETTLE_DURATION_MS);
-          await page.waitForFunction((idleMs) => window.getDatabaseIdleMs() > idleMs, SETTLE_DURATION_MS);
-          await page.screenshot({ path: `screenshots/${variantName}/${name}.png` });
-          if (variantName === 'light') await checkAccessibility(page, name);
-        },
       });
     });
   }
