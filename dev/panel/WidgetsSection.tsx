@@ -57,7 +57,7 @@ const CountdownPreview = observer(function CountdownPreview({ services }: Sectio
 });
 
 export const WidgetsSection = observer(function WidgetsSection({ services }: SectionProps): ReactElement {
-  const { widgetBridge, links } = services;
+  const { widgetBridge } = services;
 
   return (
     <PanelSection title="Widgets and shortcuts">
@@ -65,7 +65,7 @@ export const WidgetsSection = observer(function WidgetsSection({ services }: Sec
       <CountdownPreview services={services} />
       <div className="row">
         {SHORTCUT_LABELS.map(({ target, label }) => (
-          <button key={target} onClick={() => links.receiveUrl(formatDeepLink({ target }))}>
+          <button key={target} onClick={() => widgetBridge.runShortcut(formatDeepLink({ target }))}>
             {label}
           </button>
         ))}

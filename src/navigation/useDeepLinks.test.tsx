@@ -51,6 +51,15 @@ test('opens the link that launches the app', async () => {
   await waitForRoute({ name: 'Earnings' });
 });
 
+test('opens the link of a voice shortcut that launches the app', async () => {
+  const context = await createLinkContext();
+  context.services.widgetBridge.runShortcut('lessonnotes://new-note');
+
+  await renderApp(context);
+
+  await waitForRoute({ name: 'NoteEditor', params: { lessonId: 'lesson' } });
+});
+
 test('opens Today for a deleted lesson', async () => {
   const context = await createLinkContext();
   await renderApp(context, 'Search');

@@ -22,7 +22,7 @@ const MISSING_TARGET_MESSAGES: Partial<
   'new-note': 'notifications.missing.note',
 };
 
-/** Opens the screens of deep links and notification presses, including the one that launched the app. */
+/** Opens the screens of deep links, voice shortcuts and notification presses, including the one that launched the app. */
 export function useDeepLinks(isNavigationReady: boolean): void {
   const { t } = useTranslation();
   const stores = useStores();
@@ -55,14 +55,18 @@ export function useDeepLinks(isNavigationReady: boolean): void {
 
   useEffect(() => {
     if (!isNavigationReady) return undefined;
-    const { links, notifications } = stores.services;
+    const { links, notifications, widgetBridge } = stores.services;
     const openUrl = (url: string): void => handlePress({ url, action: 'open' });
 
     if (!storesWithHandledInitialUrl.has(stores)) {
       storesWithHandledInitialUrl.add(stores);
       links.getInitialUrl().then((url) => url && openUrl(url), console.warn);
     }
-    const unsubscribes = [links.subscribeToUrls(openUrl), notifications.subscribeToPresses(handlePress)];
+    const unsubscribes = [
+      links.subscribeToUrls(openUrl),
+      widgetBridge.subscribeToShortcutUrls(openUrl),
+      notifications.subscribeToPresses(handlePress),
+    ];
     return () => unsubscribes.forEach((unsubscribe) => unsubscribe());
   }, [isNavigationReady, stores]);
 }

@@ -29,10 +29,9 @@ export class WidgetStore {
   ) {}
 
   start(): Unsubscribe {
-    const { services, database, clock, settings } = this.stores;
+    const { database, clock, settings } = this.stores;
     const unsubscribes = [
       new CountdownSynchronizer(this.stores).start(),
-      services.widgetBridge.subscribeToShortcutUrls((url) => services.links.openUrl(url).catch(console.warn)),
       reaction(
         () => [database.databaseRevision, clock.todayDate, settings.values],
         () => this.refreshWidgets(),
