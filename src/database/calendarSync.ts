@@ -157,8 +157,12 @@ export async function saveCalendarSync(
     .where(
       sql`local_date < ${trackingStartDate} or ${matchAnyValue(unmatchedEvents.calendarId, read?.coverage.deselectedCalendarIds ?? [])}`,
     );
-  if (previousState && previousState.matchingSignature !== matchingSignature)
-    await rematchStoredEvents(handle, await getMatchingInputs(handle, tutorName), nowMs);
+  if (previousState && previousState.matchingSignature !== matchingSignature) {
+    const currentInputs = await getMatchingInputs(handle, tutorName);
+    const hasRematchChanges = await rematchStoredEvents(handle, currentInputs, nowMs);
+    // A lesson of an unreadable calendar can have become an unmatched event, which the read does not keep.
+    if (read && hasRematchChanges) await applyCalendarRead(handle, read, currentInputs, nowMs);
+  }
 
   state.revision = revision + 1;
   await handle

@@ -76,6 +76,26 @@ const roundsArbitrary = fc.array(fc.array(editArbitrary, { minLength: 1, maxLeng
   size: 'max',
 });
 
+// Cases that a short random run does not reach. Each is a list of rounds, with the edits of a round joined by "+".
+const EXAMPLES = [
+  [
+    'cancelLesson 21',
+    'shiftSeries',
+    'moveEvent 39 17 + addSeries 57 30 + archiveStudent',
+    'shiftSeries 20 + addEvent',
+  ],
+  ['addEvent 15 45', 'replaceAllIds + removeEvent 39', 'renameStudent 1'],
+  ['addEvent + cancelLesson', 'addEvent + advanceClock 2', 'addEvent', 'moveEvent 18 14'],
+  ['archiveStudent + moveEvent 0 2'],
+  ['saveDraft 15 + addEvent', 'replaceAllIds + moveEvent 28'],
+  ['moveEvent 15 59 + advanceClock 11 + removeEvent'],
+].map((rounds) => [rounds.map((round) => round.split(' + ').map(parseEdit))]);
+
+function parseEdit(text) {
+  const [name, first = 0, second = 0] = text.split(' ');
+  return [name, Number(first), Number(second)];
+}
+
 function listConfirmedFacts(lessons) {
   return lessons
     .filter((lesson) => lesson.confirmedAtMs !== null)
@@ -97,7 +117,11 @@ function assertAfterEachRound(platform, checkSync) {
       expect(context.stores.calendar.hasSyncFailed).toBe(false);
     }
   });
-  return fc.assert(property.afterEach(runCleanups), { seed: 20270112, numRuns: RUN_COUNT });
+  return fc.assert(property.afterEach(runCleanups), {
+    seed: 20270112,
+    numRuns: RUN_COUNT,
+    examples: EXAMPLES,
+  });
 }
 
 describe.each(CALENDAR_PLATFORMS)('after random edits on %s', (platform) => {

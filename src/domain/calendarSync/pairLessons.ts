@@ -91,9 +91,7 @@ const PAIRING_PASSES: PairingPass[] = [
     getLessonKey: (lesson) => (lesson.eventSeriesId === null ? null : lesson.originalStartTimeMs),
     getEventKey: (event) => (event.isDetached ? event.originalStartTimeMs : null),
     isPair: (lesson, event, coverage) =>
-      isInSpan(getEventStartTime(lesson), coverage) &&
-      lesson.calendarId === event.calendarId &&
-      hasSameSubject(lesson, event),
+      isInSpan(getEventStartTime(lesson), coverage) && hasSameSubject(lesson, event),
   },
   // The id changed. A slot can hold a cancelled and an active event, so equal statuses pair first.
   {
@@ -160,7 +158,15 @@ export function pairLessons(
       lesson.originalStartTimeMs !== null &&
       isInSpan(getEventStartTime(lesson), coverage),
   );
-  for (const { lesson, event } of listSeriesCandidates(vacatedLessons, [...unpairedEvents]))
+  const pairedEventsByStart = indexByKey([...lessonsByEvent.keys()], (event) => event.startTimeMs);
+  // A duplicate has no lesson of its own, and must not take that of a deleted occurrence.
+  const distinctEvents = [...unpairedEvents].filter(
+    (event) =>
+      !pairedEventsByStart
+        .get(event.startTimeMs)
+        ?.some((other) => other.studentId === event.studentId && other.isCancelled === event.isCancelled),
+  );
+  for (const { lesson, event } of listSeriesCandidates(vacatedLessons, distinctEvents))
     addPair(lesson, event);
 
   return events.map((event) => lessonsByEvent.get(event));

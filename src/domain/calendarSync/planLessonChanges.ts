@@ -1,3 +1,4 @@
+import type { TimeSpan } from '../calendarEvent';
 import { DAY_MS, toLocalDate } from '../localDate';
 import { hasSameTitle } from './pairLessons';
 import {
@@ -22,8 +23,8 @@ export interface EventPair {
 
 type LessonChanges = RowChanges<SyncedLessonFields>;
 
-function isHistorical(lesson: SyncLesson, nowMs: number): boolean {
-  return lesson.endTimeMs < nowMs - MAX_REMOVABLE_AGE_MS;
+function isHistorical({ endTimeMs }: TimeSpan, nowMs: number): boolean {
+  return endTimeMs < nowMs - MAX_REMOVABLE_AGE_MS;
 }
 
 /** Returns null when the event is not, or is no longer, a lesson. */
@@ -39,7 +40,7 @@ function selectStudentId(
   if (event.rule) return event.rule.studentId === lesson.studentId ? lesson.studentId : event.studentId;
   if (lesson.isLinkedByRule) return event.studentId;
   if (!activeStudentIds.has(lesson.studentId) && hasSameTitle(lesson, event)) return lesson.studentId;
-  return event.studentId ?? (isHistorical(lesson, nowMs) ? lesson.studentId : null);
+  return event.studentId ?? (isHistorical(event, nowMs) ? lesson.studentId : null);
 }
 
 function getLessonFields({ event, lesson }: EventPair, studentId: string): SyncedLessonFields {
@@ -120,7 +121,9 @@ function planUnpairedLessons(
       changes.deletedIds.push(lesson.id);
     } else if (isGone) {
       const status = isFuture && !lesson.isConfirmed ? 'cancelled' : lesson.status;
-      addRowUpdate(changes, lesson, { calendarId, status, eventStatus: 'missing' });
+      // A cancelled event keeps that status, which makes a later event in its slot a new booking.
+      const eventStatus = lesson.eventStatus === 'cancelled' ? 'cancelled' : 'missing';
+      addRowUpdate(changes, lesson, { calendarId, status, eventStatus });
     } else {
       addRowUpdate(changes, lesson, { calendarId });
     }
@@ -147,9 +150,11 @@ export function planLessonChanges(
     const { event, lesson } = pair;
     const studentId = selectStudentId(pair, activeStudentIds, input.nowMs);
     if (studentId === null) studentlessEvents.add(event);
-    const isProtected = lesson && (lesson.hasRecords || isHistorical(lesson, input.nowMs));
+    const isProtected = lesson && (lesson.hasRecords || isHistorical(event, input.nowMs));
     if (studentId === null || (!isProtected && occupiedSlots.isDuplicate(event, studentId))) {
       if (lesson) changes.deletedIds.push(lesson.id);
+      // Without its lesson, the event can match another student or none.
+      if (lesson && studentId !== null) orderedPairs.push({ event, lesson: undefined });
       continue;
     }
 
