@@ -1,3 +1,4 @@
+import { setImmediate } from 'node:timers/promises';
 import { createNodeServices } from '../dev/node/createNodeServices';
 import { seedScenario, type ScenarioName } from '../dev/scenarios/seedScenario';
 import type { DateTimePicker } from '../src/services/DateTimePicker';
@@ -24,7 +25,11 @@ export async function createTestContext({
     Date.parse(now),
     DateTimePicker,
   );
-  registerCleanup(deleteRootDirectory);
+  registerCleanup(async () => {
+    // No fake waits on a timer, so a job that is still running ends before the next macrotask.
+    await setImmediate();
+    deleteRootDirectory();
+  });
   await seedScenario(services, scenario);
 
   const stores = await openRootStore(services);

@@ -40,6 +40,11 @@ export class Database {
     return this.revision.get();
   }
 
+  /** True once `close` has run. A job that was still running then fails, which is not a fault. */
+  get isClosed(): boolean {
+    return this.connectionState === 'closed';
+  }
+
   read<Result>(query: DatabaseOperation<Result>): Promise<Result> {
     return this.runExclusive(() => query(this.handle));
   }

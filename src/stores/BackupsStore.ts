@@ -119,6 +119,7 @@ export class BackupsStore {
         if (!hasBackupToday && (await database.read(hasStudents))) await this.publishBackup('automatic');
       });
     } catch (error) {
+      if (database.isClosed) return;
       console.warn(error);
       runInAction(() => (this.dailyBackupFailure = isStorageFullError(error) ? 'storageFull' : 'failed'));
     }

@@ -162,8 +162,7 @@ export class CalendarStore {
   }
 
   private reportSyncFailure(error: unknown): void {
-    // Stopping closes the database under a running sync.
-    if (this.isStopped) return;
+    if (this.stores.database.isClosed) return;
     console.warn(error);
     this.setHasSyncFailed(true);
   }

@@ -30,8 +30,12 @@ export class NotificationStore {
   }
 
   /** Never rejects. The next call retries whatever failed, because it compares with the system's own lists. */
-  syncNotifications(): Promise<void> {
-    return this.mutex.runExclusive(() => this.applyPlan()).catch(console.warn);
+  async syncNotifications(): Promise<void> {
+    try {
+      await this.mutex.runExclusive(() => this.applyPlan());
+    } catch (error) {
+      if (!this.stores.database.isClosed) console.warn(error);
+    }
   }
 
   private async applyPlan(): Promise<void> {
