@@ -37,14 +37,14 @@ export class ToastStore {
     this.showSuccess(message, { label: this.settings.translate('common.undo'), onPress: undo });
   }
 
-  /** Shows `message`, unless `error` has a cause that the tutor can fix. */
+  /** Returns `message`, unless `error` has a cause that the tutor can fix. */
+  describeFailure(error: unknown, message: string): string {
+    return isStorageFullError(error) ? this.settings.translate('common.storageFull') : message;
+  }
+
   showFailure(error: unknown, message: string): void {
     console.warn(error);
-    const isStorageFull = isStorageFullError(error);
-    this.showToast({
-      kind: 'error',
-      message: isStorageFull ? this.settings.translate('common.storageFull') : message,
-    });
+    this.showToast({ kind: 'error', message: this.describeFailure(error, message) });
   }
 
   dismissToast(): void {

@@ -1,9 +1,10 @@
-import { useRef, useState } from 'react';
+import { NavigationContext } from '@react-navigation/native';
+import { useContext, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStores } from './useStores';
 
 export interface AsyncAction<Arguments extends unknown[]> {
-  /** Never rejects. Ignored while a previous call is running, so a double tap writes once. */
+  /** Never rejects. Ignored while a previous call is running or once the screen is left, so a double tap writes once. */
   run: (...actionArguments: Arguments) => Promise<void>;
   isRunning: boolean;
 }
@@ -15,11 +16,12 @@ export function useAsyncAction<Arguments extends unknown[]>(
 ): AsyncAction<Arguments> {
   const { toasts } = useStores();
   const { t } = useTranslation();
+  const navigation = useContext(NavigationContext);
   const isRunningRef = useRef(false);
   const [isRunning, setIsRunning] = useState(false);
 
   async function run(...actionArguments: Arguments): Promise<void> {
-    if (isRunningRef.current) return;
+    if (isRunningRef.current || navigation?.isFocused() === false) return;
     isRunningRef.current = true;
     setIsRunning(true);
     try {

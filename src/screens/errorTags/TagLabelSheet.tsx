@@ -1,9 +1,9 @@
-import { useRef, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { createErrorTag, updateErrorTag } from '../../database/errorTags';
 import type { ErrorTag } from '../../domain/errorTag';
 import { getErrorTagLabel } from '../../i18n/getErrorTagLabel';
-import { isStorageFullError } from '../../stores/isStorageFullError';
+import { useSingleSubmit } from '../../stores/useSingleSubmit';
 import { useStores } from '../../stores/useStores';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
@@ -21,7 +21,7 @@ interface TagLabelSheetProps {
 export function TagLabelSheet({ errorTag, errorTags, onClose }: TagLabelSheetProps): ReactElement {
   const { t } = useTranslation();
   const { database, toasts } = useStores();
-  const isSubmittedRef = useRef(false);
+  const submitOnce = useSingleSubmit();
   const otherLabels = errorTags
     .filter(({ id }) => id !== errorTag?.id)
     .map((tag) => getErrorTagLabel(t, tag));
@@ -38,17 +38,14 @@ export function TagLabelSheet({ errorTag, errorTags, onClose }: TagLabelSheetPro
 
   async function submitLabel(closeSheet: CloseSheet): Promise<void> {
     await form.handleSubmit(async ({ label }) => {
-      if (isSubmittedRef.current) return;
-      isSubmittedRef.current = true;
       try {
-        await writeLabel(label);
-        closeSheet(() => toasts.showSuccess(errorTag ? t('errorTags.renamed') : t('errorTags.added')));
+        await submitOnce(async () => {
+          await writeLabel(label);
+          closeSheet(() => toasts.showSuccess(errorTag ? t('errorTags.renamed') : t('errorTags.added')));
+        });
       } catch (error) {
         console.warn(error);
-        isSubmittedRef.current = false;
-        form.setError('label', {
-          message: isStorageFullError(error) ? t('common.storageFull') : t('common.saveFailed'),
-        });
+        form.setError('label', { message: toasts.describeFailure(error, t('common.saveFailed')) });
       }
     })();
   }

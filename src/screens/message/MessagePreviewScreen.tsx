@@ -4,6 +4,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { findMessageData, type MessageData, type MessageRequest } from '../../database/messageData';
 import { useLiveQuery } from '../../stores/useLiveQuery';
+import { useRetainedQuery } from '../../stores/useRetainedQuery';
 import { useStores } from '../../stores/useStores';
 import { EmptyState } from '../../ui/EmptyState';
 import { QueryView } from '../../ui/QueryView';
@@ -23,7 +24,7 @@ export const MessagePreviewScreen = observer(function MessagePreviewScreen({
   const { services } = useStores();
   // The time is fixed, so that the text does not change while the tutor reads it.
   const [nowMs] = useState(() => services.clock.getNowMs());
-  const query = useLiveQuery(findMessageData, { request, nowMs });
+  const query = useRetainedQuery(useLiveQuery(findMessageData, { request, nowMs }));
   const header = { navigationButton: 'close', title: t(`messages.titles.${request.kind}`) } as const;
 
   if (query.status === 'ready' && query.data && !hasNothingToSay(query.data)) {

@@ -1,24 +1,19 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import { observer } from 'mobx-react-lite';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { findNoteEditorData } from '../../database/lessonViews';
 import { useLiveQuery } from '../../stores/useLiveQuery';
+import { useRetainedQuery } from '../../stores/useRetainedQuery';
 import { useStores } from '../../stores/useStores';
 import { LessonQueryScreen } from '../briefing/LessonQueryScreen';
 import { NoteForm } from './NoteForm';
 
 const NoteEditor = observer(function NoteEditor({ lessonId }: { lessonId: string }): ReactElement {
   const { clock } = useStores();
-  const query = useLiveQuery(findNoteEditorData, { lessonId, nowMs: clock.minuteStartMs });
-  // A failed refresh must not unmount the form, which may hold text that could not be saved as a draft.
-  const [latestReadyQuery, setLatestReadyQuery] = useState(query);
-  if (query.status === 'ready' && query.data !== latestReadyQuery.data) setLatestReadyQuery(query);
+  const query = useRetainedQuery(useLiveQuery(findNoteEditorData, { lessonId, nowMs: clock.minuteStartMs }));
 
   return (
-    <LessonQueryScreen
-      query={latestReadyQuery.data ? latestReadyQuery : query}
-      header={{ navigationButton: 'close' }}
-    >
+    <LessonQueryScreen query={query} header={{ navigationButton: 'close' }}>
       {(data) => <NoteForm data={data} />}
     </LessonQueryScreen>
   );

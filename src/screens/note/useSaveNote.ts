@@ -52,9 +52,8 @@ export function useSaveNote(lessonId: string, { form, autosaver }: NoteFormState
     toasts.showToast({ kind: 'error', message });
   }
 
-  return useAsyncAction(async (nextStep) => {
-    // The screen still receives taps during its exit transition.
-    if (navigation.isFocused())
-      await form.handleSubmit((values) => submitNote(values, nextStep), showLimitError)();
-  }, t('common.saveFailed'));
+  return useAsyncAction(
+    (nextStep) => form.handleSubmit((values) => submitNote(values, nextStep), showLimitError)(),
+    t('common.saveFailed'),
+  );
 }

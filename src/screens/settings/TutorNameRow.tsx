@@ -2,6 +2,7 @@ import UserRound from 'lucide-react-native/icons/user-round';
 import { observer } from 'mobx-react-lite';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useSingleSubmit } from '../../stores/useSingleSubmit';
 import { useStores } from '../../stores/useStores';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
@@ -17,17 +18,20 @@ function TutorNameSheet({
   onClose: () => void;
 }): ReactElement {
   const { t } = useTranslation();
-  const { settings } = useStores();
+  const { settings, toasts } = useStores();
+  const submitOnce = useSingleSubmit();
   const [tutorName, setTutorName] = useState(initialName);
-  const [hasFailed, setHasFailed] = useState(false);
+  const [failureMessage, setFailureMessage] = useState<string>();
 
   async function saveName(closeSheet: CloseSheet): Promise<void> {
     try {
-      await settings.updateSettings({ tutorName: tutorName.trim() });
-      closeSheet();
+      await submitOnce(async () => {
+        await settings.updateSettings({ tutorName: tutorName.trim() });
+        closeSheet();
+      });
     } catch (error) {
       console.warn(error);
-      setHasFailed(true);
+      setFailureMessage(toasts.describeFailure(error, t('common.saveFailed')));
     }
   }
 
@@ -44,7 +48,7 @@ function TutorNameSheet({
           <TextField
             label={t('settings.tutorName')}
             hint={t('settings.tutorNameHint')}
-            errorMessage={hasFailed ? t('common.saveFailed') : undefined}
+            errorMessage={failureMessage}
             value={tutorName}
             onChangeText={setTutorName}
             onSubmitEditing={() => saveName(closeSheet)}

@@ -3,6 +3,7 @@ import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
 import { findStudentWithPrice } from '../../database/studentOverview';
 import { useLiveQuery } from '../../stores/useLiveQuery';
+import { useRetainedQuery } from '../../stores/useRetainedQuery';
 import { useStores } from '../../stores/useStores';
 import { QueryView } from '../../ui/QueryView';
 import { Screen } from '../../ui/Screen';
@@ -14,7 +15,9 @@ const EditStudentForm = observer(function EditStudentForm({
 }: {
   studentId: string;
 }): ReactElement {
-  const query = useLiveQuery(findStudentWithPrice, { studentId, todayDate: useStores().clock.todayDate });
+  const query = useRetainedQuery(
+    useLiveQuery(findStudentWithPrice, { studentId, todayDate: useStores().clock.todayDate }),
+  );
   if (query.data) return <StudentForm {...query.data} />;
   return (
     <Screen header={{ navigationButton: 'close' }}>

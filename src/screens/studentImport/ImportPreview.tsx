@@ -9,6 +9,7 @@ import { convertToNewStudent } from '../../documents/studentFile/convertToNewStu
 import { findDuplicates } from '../../documents/studentFile/findDuplicates';
 import { countAvailableStudentSlots } from '../../domain/studentLimit';
 import { useAsyncAction } from '../../stores/useAsyncAction';
+import { useSingleSubmit } from '../../stores/useSingleSubmit';
 import { useStores } from '../../stores/useStores';
 import { Button } from '../../ui/Button';
 import { ListCardItem } from '../../ui/Card';
@@ -66,7 +67,7 @@ export const ImportPreview = observer(function ImportPreview(props: ImportPrevie
   const groupName = selectedGroupName ?? groupNames[0] ?? 'new';
   const rows = rowsByGroup[groupName];
 
-  const runImport = useAsyncAction(async () => {
+  async function importSelection(): Promise<void> {
     const students = newStudents.flatMap((student) => {
       const isArchived = !selectedRowNumbers.has(student.rowNumber);
       return isArchived && !shouldArchiveRest
@@ -89,7 +90,10 @@ export const ImportPreview = observer(function ImportPreview(props: ImportPrevie
       duplicateCount: duplicateRows.length,
       invalidCount: invalidRows.length,
     });
-  }, t('studentImport.importFailed'));
+  }
+
+  const submitOnce = useSingleSubmit();
+  const runImport = useAsyncAction(() => submitOnce(importSelection), t('studentImport.importFailed'));
 
   if (runImport.isRunning) {
     return (

@@ -13,6 +13,7 @@ import type { PickedFile } from '../../services/FilePicker';
 import { useAsyncAction } from '../../stores/useAsyncAction';
 import { useFormatters } from '../../stores/useFormatters';
 import { useLiveQuery } from '../../stores/useLiveQuery';
+import { useRetainedQuery } from '../../stores/useRetainedQuery';
 import { useStores } from '../../stores/useStores';
 import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
@@ -49,7 +50,7 @@ export const StudentImportScreen = observer(function StudentImportScreen(): Reac
   const [step, setStep] = useState<ImportStep>({ name: 'start' });
   // Keys the preview, whose selection holds the row numbers of one file.
   const [pickedFileCount, setPickedFileCount] = useState(0);
-  const studentsQuery = useLiveQuery(listStudentNames);
+  const studentsQuery = useRetainedQuery(useLiveQuery(listStudentNames));
 
   const chooseFile = useAsyncAction(async () => {
     const file = await services.filePicker.pickFile();

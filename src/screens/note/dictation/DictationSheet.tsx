@@ -11,6 +11,7 @@ import { useStores } from '../../../stores/useStores';
 import { Banner } from '../../../ui/Banner';
 import { Button } from '../../../ui/Button';
 import { Sheet, type CloseSheet } from '../../../ui/Sheet';
+import { Text } from '../../../ui/Text';
 import { DictationReview } from './DictationReview';
 import { LiveTranscript } from './LiveTranscript';
 import { useDictation } from './useDictation';
@@ -35,6 +36,7 @@ export const DictationSheet = observer(function DictationSheet(props: DictationS
   const { session } = dictation;
   // Sheet calls the render functions outside this observer, so the observables are read here.
   const { isListening, text } = session;
+  const toast = toasts.currentToast;
 
   const permissionAction = useAsyncAction(() => permissions.requestOrOpenSettings('microphone'));
   const reviewAction = useAsyncAction(async () => {
@@ -108,7 +110,17 @@ export const DictationSheet = observer(function DictationSheet(props: DictationS
       onClose={handleClose}
       renderFooter={renderFooter}
     >
-      {renderContent}
+      {() => (
+        <>
+          {/* The sheet covers the toast. */}
+          {toast?.kind === 'error' && (
+            <Text variant="secondary" color="danger">
+              {toast.message}
+            </Text>
+          )}
+          {renderContent()}
+        </>
+      )}
     </Sheet>
   );
 });
