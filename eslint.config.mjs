@@ -71,6 +71,7 @@ export default typescript.config(
       eqeqeq: 'error',
     },
   },
+  { files: ['bench/preview/**'], languageOptions: { globals: globals.browser } },
   { files: ['*.config.js'], rules: { '@typescript-eslint/no-require-imports': 'off' } },
   {
     files: testFiles,

@@ -21,6 +21,7 @@ export default defineConfig({
   projects: [
     { name: 'flows', testDir: 'test/e2e' },
     { name: 'screenshots', testDir: 'test/screenshots' },
+    { name: 'benchmarks', testDir: 'bench/preview', workers: 1 },
   ],
   webServer: {
     command: `vite build ${viteOptions} --logLevel error && vite preview ${viteOptions} --port ${previewPort} --strictPort`,
