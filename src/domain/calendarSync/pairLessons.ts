@@ -91,7 +91,9 @@ const PAIRING_PASSES: PairingPass[] = [
     getLessonKey: (lesson) => (lesson.eventSeriesId === null ? null : lesson.originalStartTimeMs),
     getEventKey: (event) => (event.isDetached ? event.originalStartTimeMs : null),
     isPair: (lesson, event, coverage) =>
-      isInSpan(getEventStartTime(lesson), coverage) && hasSameSubject(lesson, event),
+      lesson.eventStatus === 'active' &&
+      isInSpan(getEventStartTime(lesson), coverage) &&
+      hasSameSubject(lesson, event),
   },
   // The id changed. A slot can hold a cancelled and an active event, so equal statuses pair first.
   {
