@@ -15,7 +15,7 @@ import { RootStoreContext } from './stores/useStores';
 import { ErrorBoundary } from './ui/ErrorBoundary';
 import { PresentationProvider } from './ui/PresentationProvider';
 import { ProgressProvider } from './ui/ProgressOverlay';
-import { ToastHost } from './ui/ToastHost';
+import { ToastProvider } from './ui/toast/ToastProvider';
 
 const ReadyApp = observer(function ReadyApp({ rootStore }: { rootStore: RootStore }): ReactElement {
   const { settings } = rootStore;
@@ -29,8 +29,9 @@ const ReadyApp = observer(function ReadyApp({ rootStore }: { rootStore: RootStor
       >
         <ErrorBoundary renderFallback={(retry) => <CrashScreen onRetry={retry} />}>
           <ProgressProvider>
-            <AppNavigator />
-            <ToastHost />
+            <ToastProvider>
+              <AppNavigator />
+            </ToastProvider>
           </ProgressProvider>
         </ErrorBoundary>
       </PresentationProvider>

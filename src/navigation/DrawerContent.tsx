@@ -68,7 +68,7 @@ export function DrawerContent({ state, navigation }: DrawerContentComponentProps
         <View style={styles.logo}>
           <Icon icon={NotebookPen} color="onAccent" />
         </View>
-        <Text variant="title" maxFontSizeMultiplier={1.2}>
+        <Text role="heading" variant="title" maxFontSizeMultiplier={1.2}>
           {t('common.appName')}
         </Text>
       </Row>
@@ -79,6 +79,8 @@ export function DrawerContent({ state, navigation }: DrawerContentComponentProps
             <Touchable
               key={routeName}
               role="link"
+              // aria-selected is not valid on a link.
+              accessibilityState={{ selected: isActive }}
               tabIndex={isOpen ? 0 : -1}
               onPress={() => navigation.navigate(routeName)}
               style={[styles.item, isActive && styles.activeItem]}

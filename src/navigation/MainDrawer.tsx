@@ -8,13 +8,17 @@ import { TodayScreen } from '../screens/today/TodayScreen';
 import { radius } from '../ui/theme/tokens';
 import { DrawerContent } from './DrawerContent';
 
+/** The light scrim keeps the dark status bar content readable over Today's cover. */
+const OVERLAY_COLORS = { light: 'rgba(160, 155, 144, 0.8)', dark: 'rgba(0, 0, 0, 0.6)' };
+
 export const MainDrawer = createDrawerNavigator({
   drawerContent: (props) => <DrawerContent {...props} />,
-  screenOptions: {
+  screenOptions: ({ theme }) => ({
     headerShown: false,
     drawerType: 'front',
+    overlayColor: theme.dark ? OVERLAY_COLORS.dark : OVERLAY_COLORS.light,
     drawerStyle: { width: 288, borderTopRightRadius: radius.sheet, borderBottomRightRadius: radius.sheet },
-  },
+  }),
   screens: {
     Today: TodayScreen,
     Schedule: ScheduleScreen,

@@ -1,5 +1,6 @@
 import { Children, Fragment, isValidElement, type ReactElement, type ReactNode } from 'react';
 import { View, type ViewProps } from 'react-native';
+import { TransitionView } from './layoutTransitions';
 import { radius, spacing } from './theme/tokens';
 import { createStylesHook } from './theme/useTheme';
 
@@ -16,20 +17,28 @@ export function Divider(): ReactElement {
   return <View style={useStyles().divider} />;
 }
 
+interface ListCardProps {
+  /** Animates the addition, removal and reordering of rows. Each row needs a stable key. */
+  hasTransitions?: boolean;
+  children: ReactNode;
+}
+
 /** A card of rows with a divider between each pair of children. */
-export function ListCard({ children }: { children: ReactNode }): ReactElement {
+export function ListCard({ hasTransitions, children }: ListCardProps): ReactElement {
   const styles = useStyles();
+  const Container = hasTransitions ? TransitionView : View;
+  const RowContainer = hasTransitions ? TransitionView : Fragment;
   return (
-    <View style={[styles.card, styles.flat, styles.list]}>
+    <Container style={[styles.card, styles.flat, styles.list]}>
       {Children.toArray(children)
         .filter(isValidElement)
         .map((child, index) => (
-          <Fragment key={child.key}>
+          <RowContainer key={child.key}>
             {index > 0 && <Divider />}
             {child}
-          </Fragment>
+          </RowContainer>
         ))}
-    </View>
+    </Container>
   );
 }
 

@@ -3,6 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { useServices } from '../stores/useStores';
 import { Icon } from './Icon';
+import { SelectionFill } from './SelectionFill';
 import { Column } from './Stack';
 import { Text } from './Text';
 import { MIN_TOUCH_SIZE, radius, spacing } from './theme/tokens';
@@ -43,6 +44,7 @@ export function CheckboxRow({
       style={styles.row}
     >
       <View style={[styles.circle, isChecked && styles.checkedCircle]}>
+        <SelectionFill isSelected={isChecked} />
         {isChecked && <Icon icon={Check} size={15} color="onAccent" />}
       </View>
       <Column shouldFill>
@@ -75,5 +77,5 @@ const useStyles = createStylesHook(({ colors }) => ({
     alignItems: 'center',
     justifyContent: 'center',
   },
-  checkedCircle: { borderColor: colors.accent, backgroundColor: colors.accent },
+  checkedCircle: { borderWidth: 0 },
 }));

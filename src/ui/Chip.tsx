@@ -3,6 +3,7 @@ import Check from 'lucide-react-native/icons/check';
 import type { ReactElement } from 'react';
 import { useServices } from '../stores/useStores';
 import { Icon } from './Icon';
+import { SelectionFill } from './SelectionFill';
 import { Text } from './Text';
 import { radius, spacing } from './theme/tokens';
 import { createStylesHook } from './theme/useTheme';
@@ -43,8 +44,9 @@ export function Chip({
       aria-checked={role === 'button' ? undefined : isSelected}
       hitSlop={spacing.xs}
       onPress={handlePress}
-      style={[styles.chip, styles[variant], isSelected && styles.selected]}
+      style={[styles.chip, styles[variant]]}
     >
+      <SelectionFill isSelected={isSelected} />
       {visibleIcon && <Icon icon={visibleIcon} size={15} color={color} />}
       <Text variant="secondary" color={color} style={styles.label}>
         {label}
@@ -67,6 +69,5 @@ const useStyles = createStylesHook(({ colors }) => ({
   muted: { backgroundColor: colors.surfaceMuted },
   surface: { backgroundColor: colors.surface },
   dashed: { borderWidth: 1, borderStyle: 'dashed', borderColor: colors.textSecondary },
-  selected: { backgroundColor: colors.accent },
   label: { flexShrink: 1, fontWeight: '500' },
 }));

@@ -37,7 +37,11 @@ export function ListRow(props: ListRowProps): ReactElement {
         )}
       </Column>
       {trailing}
-      {hasChevron && <Icon icon={ChevronRight} size={18} color="textSecondary" />}
+      {hasChevron && (
+        <View style={styles.chevron}>
+          <Icon icon={ChevronRight} size={18} color="textSecondary" />
+        </View>
+      )}
     </>
   );
 
@@ -64,4 +68,6 @@ const styles = StyleSheet.create({
     minHeight: 56,
     paddingVertical: spacing.md,
   },
+  // The glyph fills a third of its box.
+  chevron: { marginLeft: -6, marginRight: -spacing.xs },
 });

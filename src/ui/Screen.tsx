@@ -1,18 +1,15 @@
+import { useIsFocused } from '@react-navigation/native';
 import { createContext, useContext, useState, type ReactElement, type ReactNode } from 'react';
-import {
-  FlatList,
-  View,
-  type FlatListProps,
-  type ScrollViewProps,
-  type StyleProp,
-  type ViewStyle,
-} from 'react-native';
+import { View, type FlatListProps, type ScrollViewProps, type StyleProp, type ViewStyle } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
+import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { LAYOUT_TRANSITION } from './layoutTransitions';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
 import { Row } from './Stack';
 import { spacing } from './theme/tokens';
 import { createStylesHook } from './theme/useTheme';
+import { useFooterAnchor } from './toast/toastAnchors';
 
 const FooterHeightContext = createContext(0);
 
@@ -25,9 +22,32 @@ interface ScreenProps {
   children: ReactNode;
 }
 
-export function Screen({ header, footer, children }: ScreenProps): ReactElement {
+interface ScreenFooterProps {
+  height: number;
+  onHeightChange: (height: number) => void;
+  children: ReactNode;
+}
+
+function ScreenFooter({ height, onHeightChange, children }: ScreenFooterProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  useFooterAnchor(useIsFocused() ? height : null);
+
+  return (
+    <KeyboardStickyView offset={{ opened: insets.bottom }}>
+      <Row
+        shouldWrap
+        onLayout={(event) => onHeightChange(event.nativeEvent.layout.height)}
+        style={[styles.footer, { paddingBottom: insets.bottom + spacing.md }]}
+      >
+        {children}
+      </Row>
+    </KeyboardStickyView>
+  );
+}
+
+export function Screen({ header, footer, children }: ScreenProps): ReactElement {
+  const styles = useStyles();
   const [footerHeight, setFooterHeight] = useState(0);
 
   return (
@@ -37,15 +57,9 @@ export function Screen({ header, footer, children }: ScreenProps): ReactElement 
         <View style={styles.body}>{children}</View>
       </FooterHeightContext>
       {!!footer && (
-        <KeyboardStickyView offset={{ opened: insets.bottom }}>
-          <Row
-            shouldWrap
-            onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
-            style={[styles.footer, { paddingBottom: insets.bottom + spacing.md }]}
-          >
-            {footer}
-          </Row>
-        </KeyboardStickyView>
+        <ScreenFooter height={footerHeight} onHeightChange={setFooterHeight}>
+          {footer}
+        </ScreenFooter>
       )}
     </View>
   );
@@ -74,11 +88,14 @@ export function ScreenScrollView({ contentContainerStyle, ...props }: ScrollView
   );
 }
 
+type ScreenListProps<Item> = Omit<FlatListProps<Item>, 'CellRendererComponent'>;
+
 /** A virtualized list with the screen's margins. The header's children are spaced as in ScreenScrollView. */
-export function ScreenList<Item>({ contentContainerStyle, ...props }: FlatListProps<Item>): ReactElement {
+export function ScreenList<Item>({ contentContainerStyle, ...props }: ScreenListProps<Item>): ReactElement {
   const styles = useStyles();
   return (
-    <FlatList
+    <Animated.FlatList
+      itemLayoutAnimation={LAYOUT_TRANSITION}
       keyboardShouldPersistTaps="handled"
       tabIndex={0}
       automaticallyAdjustKeyboardInsets

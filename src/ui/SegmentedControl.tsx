@@ -1,10 +1,12 @@
-import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { useState, type ReactElement } from 'react';
+import { View, type LayoutRectangle } from 'react-native';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { useServices } from '../stores/useStores';
 import { Text } from './Text';
 import { radius, spacing } from './theme/tokens';
 import { createStylesHook } from './theme/useTheme';
 import { Touchable } from './Touchable';
+import { useTransitionValue } from './useTransitionValue';
 
 export interface Option<Value> {
   value: Value;
@@ -20,11 +22,28 @@ interface SegmentedControlProps<Value> {
   role?: 'tab' | 'radio';
 }
 
+/** Slides behind the selected segment. */
+function SelectionIndicator({ layout }: { layout: LayoutRectangle }): ReactElement {
+  const styles = useStyles();
+  const left = useTransitionValue(layout.x);
+  const top = useTransitionValue(layout.y);
+  const width = useTransitionValue(layout.width);
+  const frameStyle = useAnimatedStyle(
+    () => ({ left: left.get(), top: top.get(), width: width.get() }),
+    [left, top, width],
+  );
+  return (
+    <Animated.View style={[styles.indicator, styles.selection, { height: layout.height }, frameStyle]} />
+  );
+}
+
 /** Segments wrap onto a second line when their labels do not fit. */
 export function SegmentedControl<Value extends string>(props: SegmentedControlProps<Value>): ReactElement {
   const { label, options, value, onChange, role = 'radio' } = props;
   const styles = useStyles();
   const { haptics } = useServices();
+  const [segmentLayouts, setSegmentLayouts] = useState<Partial<Record<Value, LayoutRectangle>>>({});
+  const selectedLayout = segmentLayouts[value];
 
   function selectOption(option: Option<Value>): void {
     haptics.playFeedback('selection');
@@ -33,6 +52,7 @@ export function SegmentedControl<Value extends string>(props: SegmentedControlPr
 
   return (
     <View role={role === 'tab' ? 'tablist' : 'radiogroup'} aria-label={label} style={styles.track}>
+      {!!selectedLayout?.width && <SelectionIndicator layout={selectedLayout} />}
       {options.map((option) => {
         const isSelected = option.value === value;
         return (
@@ -43,10 +63,14 @@ export function SegmentedControl<Value extends string>(props: SegmentedControlPr
             aria-checked={role === 'radio' ? isSelected : undefined}
             hitSlop={{ top: spacing.xs, bottom: spacing.xs }}
             onPress={() => selectOption(option)}
+            onLayout={({ nativeEvent: { layout } }) =>
+              setSegmentLayouts((layouts) => ({ ...layouts, [option.value]: layout }))
+            }
             style={[
               styles.segment,
               options.length > 3 && styles.narrowSegment,
-              isSelected && styles.selectedSegment,
+              // The segment draws the selection itself until it has been measured.
+              isSelected && !selectedLayout && styles.selection,
             ]}
           >
             <Text variant="label" color={isSelected ? 'text' : 'textSecondary'} isCentered>
@@ -76,7 +100,8 @@ const useStyles = createStylesHook(({ colors, isDark }) => ({
     borderRadius: radius.full,
   },
   narrowSegment: { paddingHorizontal: spacing.xs },
-  selectedSegment: {
+  indicator: { position: 'absolute', borderRadius: radius.full },
+  selection: {
     backgroundColor: isDark ? colors.background : colors.surface,
     boxShadow: '0 1px 3px rgba(30, 28, 25, 0.12)',
   },

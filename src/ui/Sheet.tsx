@@ -10,8 +10,9 @@ import { Column, Row } from './Stack';
 import { Text } from './Text';
 import { radius, spacing, TRANSITION_DURATION_MS } from './theme/tokens';
 import { createStylesHook } from './theme/useTheme';
-import { useTransitionValue } from './useTransitionValue';
+import { SheetErrorToast } from './toast/SheetErrorToast';
 import { useLatestCallback } from './useLatestCallback';
+import { useTransitionValue } from './useTransitionValue';
 
 const SLIDE_DISTANCE = 80;
 
@@ -28,7 +29,7 @@ interface SheetProps {
   renderFooter?: (closeSheet: CloseSheet) => ReactNode;
 }
 
-/** A bottom sheet that is presented for as long as it is mounted. It covers toasts, so show errors inline. */
+/** A bottom sheet that is presented for as long as it is mounted. It covers every toast except an error. */
 export function Sheet({ title, subtitle, onClose, children, renderFooter }: SheetProps): ReactElement {
   const styles = useStyles();
   const { t } = useTranslation();
@@ -88,6 +89,7 @@ export function Sheet({ title, subtitle, onClose, children, renderFooter }: Shee
           <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
             {children(closeSheet)}
           </ScrollView>
+          <SheetErrorToast />
           {renderFooter && (
             <Row shouldWrap style={styles.footer}>
               {renderFooter(closeSheet)}

@@ -1,9 +1,11 @@
 import { SAMPLE_STUDENTS } from '../../dev/scenarios/sampleStudents';
 import { captureScreens } from './captureScreens';
 
-captureScreens('briefing', {}, async ({ t, captureScreen, openRoute, pressButton }) => {
+captureScreens('briefing', {}, async ({ page, t, captureScreen, openRoute, pressButton }) => {
   await openRoute('Briefing', { lessonId: 'lucia-week0' });
   await captureScreen('briefing');
+  await page.getByText(t('briefing.level', { level: 'B1' })).evaluate((element) => element.scrollIntoView());
+  await captureScreen('briefing-scrolled');
   await pressButton(t('common.more'));
   await captureScreen('briefing-menu');
   await pressButton(t('common.close'));
@@ -12,6 +14,22 @@ captureScreens('briefing', {}, async ({ t, captureScreen, openRoute, pressButton
   await captureScreen('briefing-first-lesson');
   await openRoute('Briefing', { lessonId: 'deleted' });
   await captureScreen('briefing-missing');
+});
+
+captureScreens('lesson screens with a failed database', {}, async (context) => {
+  const { page, t, captureScreen, captureLoadError, setDatabaseFailure, openRoute, pressButton } = context;
+  const routeParams = { lessonId: 'lucia-week0' };
+  await captureLoadError('briefing-load-error', () => openRoute('Briefing', routeParams));
+  await captureLoadError('timer-load-error', () => openRoute('LessonTimer', routeParams));
+  await captureLoadError('error-tags-load-error', () => openRoute('ErrorTags'));
+  await captureLoadError('note-load-error', () => openRoute('NoteEditor', routeParams));
+  await pressButton(t('note.sameAsPlanned'));
+  await setDatabaseFailure(true);
+  await pressButton(t('common.save'));
+  await captureScreen('note-save-failed');
+  await pressButton(t('dictation.dictate'));
+  await page.getByRole('dialog').getByRole('radio', { checked: false }).first().click();
+  await captureScreen('dictation-action-failed');
 });
 
 captureScreens('timer', {}, async ({ page, t, captureScreen, openRoute, pressButton }) => {

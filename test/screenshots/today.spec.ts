@@ -18,6 +18,29 @@ captureScreens('today', {}, async ({ page, t, captureScreen, pressButton }) => {
   await captureScreen('today-lesson-menu');
 });
 
+captureScreens('today with a failed database', {}, async (context) => {
+  const { page, t, captureScreen, captureLoadError, setDatabaseFailure, pressButton, openDrawerScreen } =
+    context;
+  await page.getByText('Trial – Noor').waitFor();
+  await captureLoadError('today-load-error', () => setClock(page, '2027-01-12T10:19'));
+  await pressButton(t('schedule.markHeld', { name: '' }));
+  await captureScreen('today-undo');
+  await setDatabaseFailure(true);
+  await pressButton(t('common.undo'));
+  await captureScreen('today-action-failed');
+  await setDatabaseFailure(false);
+  await captureLoadError('schedule-load-error', () => openDrawerScreen('Schedule'));
+});
+
+captureScreens('today with a timer', {}, async ({ page, t, captureScreen, pressButton, openRoute }) => {
+  await openRoute('LessonTimer', { lessonId: 'lucia-week0' });
+  await page.getByRole('timer').waitFor();
+  await pressButton(t('common.minimize'));
+  await setClock(page, '2027-01-12T10:55');
+  await page.getByText(t('today.timerRunning')).waitFor();
+  await captureScreen('today-timer-overtime');
+});
+
 captureScreens('today with a failed sync', {}, async ({ page, t, captureScreen }) => {
   await page.getByText('Trial – Noor').waitFor();
   await page.evaluate(() => {
@@ -45,9 +68,11 @@ captureScreens(
 captureScreens(
   'today without permissions',
   { scenario: 'permissions-denied' },
-  async ({ page, t, captureScreen }) => {
+  async ({ page, t, captureScreen, openDrawerScreen }) => {
     await page.getByText(t('schedule.calendarOffTitle')).waitFor();
     await captureScreen('today-calendar-denied');
+    await openDrawerScreen('Schedule');
+    await captureScreen('schedule-calendar-denied');
   },
 );
 
@@ -60,4 +85,6 @@ captureScreens('schedule', {}, async ({ page, t, captureScreen, pressButton, ope
   await captureScreen('schedule-to-confirm');
   await pressButton(t('schedule.previousWeek'));
   await captureScreen('schedule-past-week');
+  await pressButton(t('schedule.chooseDate'));
+  await captureScreen('schedule-date-picker');
 });

@@ -67,12 +67,12 @@ function BriefingContent({ briefing }: { briefing: Briefing }): ReactElement {
     >
       <ScreenScrollView>
         <BriefingHeading briefing={briefing} />
-        <StudentGoalCard briefing={briefing} />
         {planText !== '' && <PlanCard briefing={briefing} />}
         {hasHistory && <PreviousLessonCard briefing={briefing} />}
         <ErrorsCard briefing={briefing} />
         {!hasHistory && topErrors.length === 0 && <NoNotesState briefing={briefing} />}
         <PackageStatusCard studentId={lesson.studentId} />
+        <StudentGoalCard briefing={briefing} />
       </ScreenScrollView>
       {isMenuOpen && <LessonActionSheet lesson={lesson} onClose={() => setIsMenuOpen(false)} />}
     </Screen>

@@ -1,5 +1,5 @@
-import Plus from 'lucide-react-native/icons/plus';
 import Archive from 'lucide-react-native/icons/archive';
+import Plus from 'lucide-react-native/icons/plus';
 import Tag from 'lucide-react-native/icons/tag';
 import { Fragment, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -40,7 +40,7 @@ function TagSections({ errorTags, onSelect }: TagSectionsProps): ReactElement[] 
     return (
       <Fragment key={sectionName}>
         <SectionHeading title={t(`errorTags.${sectionName}`)} />
-        <ListCard>
+        <ListCard hasTransitions>
           {sectionTags.map((tag) => (
             <ListRow
               key={tag.id}

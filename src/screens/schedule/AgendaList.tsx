@@ -8,7 +8,7 @@ type AgendaListProps = Omit<ComponentProps<typeof LessonRow>, 'lesson'> & { item
 
 export function AgendaList({ items, ...lessonRowProps }: AgendaListProps): ReactElement {
   return (
-    <ListCard>
+    <ListCard hasTransitions>
       {items.map((item) =>
         'studentId' in item ? (
           <LessonRow key={item.id} lesson={item} {...lessonRowProps} />

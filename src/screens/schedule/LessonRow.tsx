@@ -52,7 +52,7 @@ export function LessonRow({ lesson, nowMs, onPress, onOpenMenu }: LessonRowProps
       subtitleLineCount={lesson.planText ? 1 : undefined}
       leading={<RowLeading item={lesson} student={{ id: lesson.studentId, name: lesson.studentName }} />}
       trailing={<LowCreditBadge lesson={lesson} />}
-      hasChevron={!onOpenMenu && !lesson.planText && lesson.lowCreditCount === undefined}
+      hasChevron={!onOpenMenu && lesson.lowCreditCount === undefined}
       onPress={() => onPress(lesson)}
     />
   );
@@ -61,7 +61,7 @@ export function LessonRow({ lesson, nowMs, onPress, onOpenMenu }: LessonRowProps
   return (
     <WrappingRow
       minContentWidth={MIN_CONTENT_WIDTH}
-      actions={<LessonRowActions lesson={lesson} nowMs={nowMs} onOpenMenu={onOpenMenu} />}
+      actions={<LessonRowActions lesson={lesson} nowMs={nowMs} onOpenMenu={onOpenMenu} isCompact />}
     >
       {row}
     </WrappingRow>

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import Check from 'lucide-react-native/icons/check';
 import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
+import PenLine from 'lucide-react-native/icons/pen-line';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -15,14 +16,34 @@ export interface LessonRowActionsProps {
   lesson: LessonSummary;
   nowMs: number;
   onOpenMenu: (lesson: LessonSummary) => void;
+  /** Shows Write as an icon, where a label would leave too little width for the name. */
+  isCompact?: boolean;
 }
 
 /** Held and Write while an ended lesson needs them, and the menu. */
-export function LessonRowActions({ lesson, nowMs, onOpenMenu }: LessonRowActionsProps): ReactElement {
+export function LessonRowActions({
+  lesson,
+  nowMs,
+  onOpenMenu,
+  isCompact,
+}: LessonRowActionsProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { confirmLesson } = useConfirmLessons();
   const { id: lessonId, studentName: name } = lesson;
+  const writeLabel = t('schedule.writeFor', { name });
+  const openNoteEditor = (): void => navigation.navigate('NoteEditor', { lessonId });
+  const writeButton = isCompact ? (
+    <IconButton icon={PenLine} label={writeLabel} variant="secondary" isSmall onPress={openNoteEditor} />
+  ) : (
+    <Button
+      label={t('schedule.write')}
+      accessibilityLabel={writeLabel}
+      variant="secondary"
+      size="small"
+      onPress={openNoteEditor}
+    />
+  );
 
   return (
     <>
@@ -35,15 +56,7 @@ export function LessonRowActions({ lesson, nowMs, onOpenMenu }: LessonRowActions
           onPress={() => confirmLesson(lessonId, 'held')}
         />
       )}
-      {isNoteNeeded(lesson, nowMs) && (
-        <Button
-          label={t('schedule.write')}
-          accessibilityLabel={t('schedule.writeFor', { name })}
-          variant="secondary"
-          size="small"
-          onPress={() => navigation.navigate('NoteEditor', { lessonId })}
-        />
-      )}
+      {isNoteNeeded(lesson, nowMs) && writeButton}
       <View style={styles.menu}>
         <IconButton
           icon={EllipsisVertical}

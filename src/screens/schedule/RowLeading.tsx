@@ -7,7 +7,7 @@ import { useFormatters } from '../../stores/useFormatters';
 import { Avatar } from '../../ui/Avatar';
 import { Column } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
-import { useIsCompactLayout } from './useIsCompactLayout';
+import { useIsCompactLayout } from '../../ui/useIsCompactLayout';
 
 const MAX_FONT_SCALE = 1.3;
 

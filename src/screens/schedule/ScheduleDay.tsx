@@ -43,7 +43,7 @@ export function ScheduleDay({ data, nowMs }: { data: ScheduleData; nowMs: number
         action={unconfirmedIds.length > 0 && <ConfirmAllButton onPress={() => confirmAll(unconfirmedIds)} />}
       />
       {items.length > 0 ? (
-        <AgendaList items={items} nowMs={nowMs} onPress={openLesson} onOpenMenu={setMenuLesson} />
+        <AgendaList key={date} items={items} nowMs={nowMs} onPress={openLesson} onOpenMenu={setMenuLesson} />
       ) : (
         <EmptyState
           illustration="calendar"

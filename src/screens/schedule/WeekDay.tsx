@@ -5,6 +5,7 @@ import type { LocalDate } from '../../domain/localDate';
 import { capitalizeText } from '../../i18n/Formatters';
 import { useFormatters } from '../../stores/useFormatters';
 import { useServices } from '../../stores/useStores';
+import { SelectionFill } from '../../ui/SelectionFill';
 import { Text } from '../../ui/Text';
 import { radius, spacing } from '../../ui/theme/tokens';
 import { createStylesHook } from '../../ui/theme/useTheme';
@@ -41,7 +42,8 @@ export function WeekDay({ date, lessonCount, isSelected, isToday, onPress }: Wee
       <Text variant="caption" color="textSecondary" maxFontSizeMultiplier={1.2} numberOfLines={1}>
         {capitalizeText(formatDate(date, 'shortWeekday'))}
       </Text>
-      <View style={[styles.circle, isToday && styles.today, isSelected && styles.selected]}>
+      <View style={[styles.circle, isToday && styles.today]}>
+        <SelectionFill isSelected={isSelected} />
         <Text
           variant="bodyStrong"
           color={isSelected ? 'onAccent' : unselectedColor}
@@ -70,7 +72,6 @@ const useStyles = createStylesHook(({ colors }) => ({
     justifyContent: 'center',
   },
   today: { backgroundColor: colors.accentMuted },
-  selected: { backgroundColor: colors.accent },
   dots: { flexDirection: 'row', gap: 2, height: 4 },
   dot: { width: 4, height: 4, borderRadius: radius.full, backgroundColor: colors.accent },
 }));

@@ -3,7 +3,6 @@ import { observer } from 'mobx-react-lite';
 import { useCallback, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import Svg, { Circle } from 'react-native-svg';
 import type { ActiveTimer } from '../../database/lessonTimers';
 import { formatCountdown, getRemainingMs } from '../../domain/lessonTimer';
 import { MINUTE_MS, SECOND_MS } from '../../domain/localDate';
@@ -13,10 +12,10 @@ import { Column } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 import { spacing } from '../../ui/theme/tokens';
 import { useTheme } from '../../ui/theme/useTheme';
+import { TimerRing } from './TimerRing';
 
 const MAX_RING_SIZE = 312;
 const MIN_RING_SIZE = 180;
-const RING_WIDTH = 12;
 /** The header, heading, tags and footer, which should fit on the screen with the ring. */
 const RESERVED_HEIGHT = 520;
 const MAX_LARGE_NAME_LENGTH = 18;
@@ -28,26 +27,6 @@ function useKeepAwake(): void {
       keepAwake.setScreenKeptAwake(true).catch(console.warn);
       return () => void keepAwake.setScreenKeptAwake(false).catch(console.warn);
     }, [keepAwake]),
-  );
-}
-
-function Ring({ size, fraction, color }: { size: number; fraction: number; color: string }): ReactElement {
-  const { colors } = useTheme();
-  const radius = (size - RING_WIDTH) / 2;
-  const circumference = 2 * Math.PI * radius;
-  const circle = { cx: size / 2, cy: size / 2, r: radius, strokeWidth: RING_WIDTH, fill: 'none' };
-  return (
-    <View aria-hidden style={styles.ring}>
-      <Svg width={size} height={size}>
-        <Circle {...circle} stroke={colors.surfaceMuted} />
-        <Circle
-          {...circle}
-          stroke={color}
-          strokeLinecap="round"
-          strokeDasharray={[circumference * fraction, circumference]}
-        />
-      </Svg>
-    </View>
   );
 }
 
@@ -87,7 +66,7 @@ export const Countdown = observer(function Countdown({ timer }: { timer: ActiveT
         </Text>
       </Column>
       <View accessible role="timer" style={[styles.dial, { width: size, height: size }]}>
-        <Ring
+        <TimerRing
           size={size}
           fraction={isOvertime ? 1 : Math.max(remainingMs, 0) / timer.durationMs}
           color={isPaused ? colors.textSecondary : runningColor}
@@ -114,7 +93,5 @@ const styles = StyleSheet.create({
   container: { flexGrow: 1, alignItems: 'center', justifyContent: 'space-evenly', paddingBottom: spacing.sm },
   heading: { maxWidth: '100%' },
   dial: { alignItems: 'center', justifyContent: 'center' },
-  // The arc starts at the top.
-  ring: { position: 'absolute', transform: [{ rotate: '-90deg' }] },
   digits: { fontWeight: '300', letterSpacing: -1.5 },
 });

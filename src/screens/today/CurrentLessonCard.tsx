@@ -12,7 +12,7 @@ import { Button } from '../../ui/Button';
 import { ProgressBar } from '../../ui/ProgressBar';
 import { Column, Row } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
-import { useIsCompactLayout } from '../schedule/useIsCompactLayout';
+import { useIsCompactLayout } from '../../ui/useIsCompactLayout';
 import { FeaturedLessonCard } from './FeaturedLessonCard';
 
 interface CurrentLessonCardProps {
@@ -29,7 +29,10 @@ export function CurrentLessonCard({ lesson, nowMs, hasActiveTimer }: CurrentLess
   const { id: lessonId, startTimeMs, endTimeMs } = lesson;
 
   return (
-    <FeaturedLessonCard lesson={lesson} badge={!isCompact && <Badge label={t('today.now')} tone="accent" />}>
+    <FeaturedLessonCard
+      lesson={lesson}
+      badge={!isCompact && <Badge label={t('today.now')} tone="accent" hasDot />}
+    >
       <Column gap="sm">
         <ProgressBar
           fraction={(nowMs - startTimeMs) / (endTimeMs - startTimeMs)}

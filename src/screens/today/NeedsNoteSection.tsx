@@ -11,11 +11,12 @@ import { Badge } from '../../ui/Badge';
 import { Button } from '../../ui/Button';
 import { ListCard } from '../../ui/Card';
 import { ListRow } from '../../ui/ListRow';
-import { SectionHeading } from '../../ui/SectionHeading';
+import { useIsCompactLayout } from '../../ui/useIsCompactLayout';
 import { useConfirmLessons } from '../lessonActions/useConfirmLessons';
 import { ConfirmAllButton } from '../schedule/ConfirmAllButton';
 import { LessonRowActions } from '../schedule/LessonRowActions';
 import { WrappingRow } from '../schedule/WrappingRow';
+import { TodaySection } from './TodaySection';
 
 const MIN_CONTENT_WIDTH = 165;
 
@@ -31,6 +32,7 @@ export function NeedsNoteSection({ data, onShowMore, onOpenMenu }: NeedsNoteSect
   const { formatRelativeDate, formatTime } = useFormatters();
   const { database } = useStores();
   const { confirmAll } = useConfirmLessons();
+  const isCompact = useIsCompactLayout();
   const { lessonsNeedingNote, noteBacklog, todayDate, nowMs } = data;
   const hiddenCount = noteBacklog.lessonCount - lessonsNeedingNote.length;
   const confirmBacklog = useAsyncAction(async () =>
@@ -38,31 +40,37 @@ export function NeedsNoteSection({ data, onShowMore, onOpenMenu }: NeedsNoteSect
   );
 
   return (
-    <>
-      <SectionHeading
-        title={t('today.needsNote')}
-        detail={<Badge label={String(noteBacklog.lessonCount)} tone="warning" />}
-        action={noteBacklog.unconfirmedCount > 0 && <ConfirmAllButton onPress={confirmBacklog.run} />}
-      />
-      <ListCard>
+    <TodaySection
+      title={t('today.needsNote')}
+      detail={<Badge label={String(noteBacklog.lessonCount)} tone="warning" />}
+      action={noteBacklog.unconfirmedCount > 0 && <ConfirmAllButton onPress={confirmBacklog.run} />}
+    >
+      <ListCard hasTransitions>
         {lessonsNeedingNote.map((lesson) => (
           <WrappingRow
             key={lesson.id}
             minContentWidth={MIN_CONTENT_WIDTH}
-            actions={<LessonRowActions lesson={lesson} nowMs={nowMs} onOpenMenu={onOpenMenu} />}
+            actions={
+              <LessonRowActions lesson={lesson} nowMs={nowMs} onOpenMenu={onOpenMenu} isCompact={isCompact} />
+            }
           >
             <ListRow
               title={lesson.studentName}
               subtitle={`${formatRelativeDate(lesson.localDate, todayDate)}, ${formatTime(lesson.startTimeMs)}`}
-              leading={<Avatar student={{ id: lesson.studentId, name: lesson.studentName }} />}
+              leading={!isCompact && <Avatar student={{ id: lesson.studentId, name: lesson.studentName }} />}
               onPress={() => navigation.navigate('Briefing', { lessonId: lesson.id })}
             />
           </WrappingRow>
         ))}
         {hiddenCount > 0 && (
-          <Button label={t('today.showMore', { count: hiddenCount })} variant="plain" onPress={onShowMore} />
+          <Button
+            key="showMore"
+            label={t('today.showMore', { count: hiddenCount })}
+            variant="plain"
+            onPress={onShowMore}
+          />
         )}
       </ListCard>
-    </>
+    </TodaySection>
   );
 }

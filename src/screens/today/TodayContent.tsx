@@ -2,14 +2,14 @@ import { useNavigation } from '@react-navigation/native';
 import { observer } from 'mobx-react-lite';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import type { LessonSummary } from '../../database/lessonSummaries';
 import type { TodayData } from '../../database/today';
 import { countMinutesBetween, groupDayAgenda } from '../../domain/agenda';
 import { useFormatters } from '../../stores/useFormatters';
 import { useStores } from '../../stores/useStores';
 import { Banner } from '../../ui/Banner';
-import { SectionHeading } from '../../ui/SectionHeading';
+import { TransitionView } from '../../ui/layoutTransitions';
 import { Column } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 import { spacing } from '../../ui/theme/tokens';
@@ -21,6 +21,7 @@ import { NeedsNoteSection } from './NeedsNoteSection';
 import { NextLessonCard } from './NextLessonCard';
 import { TodayEmptyState } from './TodayEmptyState';
 import { CoverSpacer } from './TodayFrame';
+import { TodaySection } from './TodaySection';
 import { useTodayBanners } from './useTodayBanners';
 
 interface TodayContentProps {
@@ -68,38 +69,35 @@ export const TodayContent = observer(function TodayContent({
         ))}
       </Column>
       {nextLesson && currentLessons.length > 0 && (
-        <>
-          <SectionHeading
-            title={t('today.next')}
-            detail={
-              <Text color="textSecondary">
-                {t('today.startsIn', {
-                  duration: formatDuration(countMinutesBetween(nowMs, nextLesson.startTimeMs)),
-                })}
-              </Text>
-            }
-          />
+        <TodaySection
+          title={t('today.next')}
+          detail={
+            <Text color="textSecondary">
+              {t('today.startsIn', {
+                duration: formatDuration(countMinutesBetween(nowMs, nextLesson.startTimeMs)),
+              })}
+            </Text>
+          }
+        >
           <AgendaList items={[nextLesson]} {...listProps} />
-        </>
+        </TodaySection>
       )}
       {data.lessonsNeedingNote.length > 0 && (
         <NeedsNoteSection data={data} onShowMore={onShowMoreNeedingNote} onOpenMenu={setMenuLesson} />
       )}
       {laterItems.length > 0 && (
-        <>
-          <SectionHeading title={t('today.later')} />
+        <TodaySection title={t('today.later')}>
           <AgendaList items={laterItems} {...listProps} />
-        </>
+        </TodaySection>
       )}
       {earlierItems.length > 0 && (
-        <>
-          <SectionHeading title={t('today.earlier')} />
+        <TodaySection title={t('today.earlier')}>
           <AgendaList items={earlierItems} {...listProps} onOpenMenu={setMenuLesson} />
-        </>
+        </TodaySection>
       )}
       {lessons.length === 0 && unmatchedEvents.length === 0 && <TodayEmptyState data={data} />}
       {firstLessonAfterToday && tomorrowLessonCount > 0 && (
-        <View style={styles.tomorrow}>
+        <TransitionView style={styles.tomorrow}>
           <DailySummaryLink
             date={firstLessonAfterToday.localDate}
             title={t('today.tomorrowSummary')}
@@ -108,7 +106,7 @@ export const TodayContent = observer(function TodayContent({
               time: formatTime(firstLessonAfterToday.startTimeMs),
             })}
           />
-        </View>
+        </TransitionView>
       )}
       {menuLesson && <LessonActionSheet lesson={menuLesson} onClose={() => setMenuLesson(null)} />}
     </>

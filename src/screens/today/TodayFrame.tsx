@@ -28,13 +28,15 @@ export function CoverSpacer(): ReactElement {
   return <View style={styles.coverSpacer} />;
 }
 
-/** The cover scrolls with the content and stretches on a pull. The status bar keeps a dark ground throughout. */
+/** The cover scrolls with the content and stretches on a pull. The status bar keeps a dark background throughout. */
 export function TodayFrame({ header, children }: TodayFrameProps): ReactElement {
   const { colors, isDark } = useTheme();
   const insets = useSafeAreaInsets();
   const contentStyle = useScreenContentStyle();
   const refreshControlProps = useRefreshControlProps();
   const isDrawerOpen = useDrawerStatus() === 'open';
+  // Keeps white text readable until the cover is drawn, and after it has scrolled away.
+  const darkBackground = { backgroundColor: isDark ? colors.background : colors.accent };
 
   const coverHeight = useSharedValue(1);
   const scrollOffset = useSharedValue(0);
@@ -67,7 +69,7 @@ export function TodayFrame({ header, children }: TodayFrameProps): ReactElement 
           />
         }
       >
-        <View>
+        <View style={darkBackground}>
           <Animated.View
             onLayout={(event) => coverHeight.set(event.nativeEvent.layout.height || 1)}
             style={[styles.cover, coverStyle]}
@@ -79,18 +81,14 @@ export function TodayFrame({ header, children }: TodayFrameProps): ReactElement 
         <View style={[contentStyle, styles.body]}>{children}</View>
       </Animated.ScrollView>
       <Animated.View
-        style={[
-          styles.statusBarGround,
-          { height: insets.top, backgroundColor: isDark ? colors.background : colors.accent },
-          statusBarStyle,
-        ]}
+        style={[styles.statusBarBackground, darkBackground, { height: insets.top }, statusBarStyle]}
       />
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  statusBarGround: { position: 'absolute', top: 0, left: 0, right: 0, pointerEvents: 'none' },
+  statusBarBackground: { position: 'absolute', top: 0, left: 0, right: 0, pointerEvents: 'none' },
   cover: {
     position: 'absolute',
     top: 0,

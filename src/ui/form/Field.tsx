@@ -4,6 +4,9 @@ import { Column } from '../Stack';
 import { Text } from '../Text';
 import { radius, spacing } from '../theme/tokens';
 import { createStylesHook } from '../theme/useTheme';
+import { useIsNarrowerThan } from '../useIsNarrowerThan';
+
+const MIN_TWO_COLUMN_WIDTH = 336;
 
 export interface FieldProps {
   label: string;
@@ -22,8 +25,9 @@ export function Field({
   children,
 }: FieldProps & { children: ReactNode }): ReactElement {
   const styles = useFieldStyles();
+  const fillStyle = useIsNarrowerThan(MIN_TWO_COLUMN_WIDTH) ? styles.fullWidth : styles.fill;
   return (
-    <Column style={[styles.field, shouldFill && styles.fill]}>
+    <Column style={[styles.field, shouldFill && fillStyle]}>
       <FieldLabel label={label} />
       {children}
       {!!errorMessage && (
@@ -40,7 +44,7 @@ export function Field({
   );
 }
 
-/** Places `shouldFill` fields side by side, and stacks them on a narrow screen. */
+/** Places `shouldFill` fields side by side, and stacks them on a narrow screen or with large text. */
 export function FieldRow({ children }: { children: ReactNode }): ReactElement {
   return <Column style={useFieldStyles().row}>{children}</Column>;
 }
@@ -48,6 +52,7 @@ export function FieldRow({ children }: { children: ReactNode }): ReactElement {
 export const useFieldStyles = createStylesHook(({ colors }) => ({
   field: { gap: 6 },
   fill: { flexGrow: 1, flexBasis: 130 },
+  fullWidth: { width: '100%' },
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
   box: {
     flexDirection: 'row',
