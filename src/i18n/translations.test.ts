@@ -5,7 +5,7 @@ import { fr } from './fr/fr';
 import { getTranslator, selectLanguage } from './translator';
 
 function mapPlaceholders(translation) {
-  if (typeof translation === 'string') return [...new Set(translation.match(/\{\{(?!count)\w+\}\}/g))].sort();
+  if (typeof translation === 'string') return [...new Set(translation.match(/\{\{(?!count)\w+/g))].sort();
   return Object.fromEntries(Object.entries(translation).map(([key, value]) => [key, mapPlaceholders(value)]));
 }
 
@@ -22,6 +22,14 @@ test('translates every built-in error tag', () => {
 
 test('uses the singular for zero in French', () => {
   expect(getTranslator('fr')('common.dayCount', { count: 0 })).toBe('0 jour');
+});
+
+test.each([
+  ['1:30', 'Termina a la\u00a01:30'],
+  ['01:30', 'Termina a la\u00a001:30'],
+  ['13:30', 'Termina a las\u00a013:30'],
+])('chooses the Spanish article for the time %s', (time, expectedText) => {
+  expect(getTranslator('es')('timer.endsAt', { time })).toBe(expectedText);
 });
 
 test('selects the first supported device language', () => {

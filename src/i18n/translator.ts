@@ -3,6 +3,7 @@ import { LANGUAGES, type Language } from '../domain/language';
 import { en } from './en/en';
 import { es } from './es/es';
 import { fr } from './fr/fr';
+import { prefixSpanishTimeArticle } from './prefixSpanishTimeArticle';
 
 declare module 'i18next' {
   interface CustomTypeOptions {
@@ -21,6 +22,7 @@ function createI18n(language: Language, translation: typeof en): I18n {
     // React Native renders strings as text. HTML documents escape at the point of output.
     interpolation: { escapeValue: false },
   });
+  i18n.services.formatter?.add('withArticle', prefixSpanishTimeArticle);
   return i18n;
 }
 

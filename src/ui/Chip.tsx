@@ -18,6 +18,8 @@ interface ChipProps {
   /** "muted" is for use on a card, and "surface" on the screen background. */
   variant?: 'muted' | 'surface' | 'dashed';
   icon?: LucideIcon;
+  /** Replaces `label` for screen readers when it is ambiguous out of context. */
+  accessibilityLabel?: string;
 }
 
 export function Chip({
@@ -27,6 +29,7 @@ export function Chip({
   isSelected = false,
   variant = 'muted',
   icon,
+  accessibilityLabel,
 }: ChipProps): ReactElement {
   const styles = useStyles();
   const { haptics } = useServices();
@@ -41,6 +44,7 @@ export function Chip({
   return (
     <Touchable
       role={role}
+      aria-label={accessibilityLabel}
       aria-checked={role === 'button' ? undefined : isSelected}
       hitSlop={spacing.xs}
       onPress={handlePress}

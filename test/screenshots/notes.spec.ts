@@ -68,7 +68,7 @@ captureScreens('note editor', {}, async ({ page, t, captureScreen, openRoute, pr
   await captureScreen('note-no-show');
   await page.getByRole('radio', { name: t('common.lessonStatus.held') }).click();
   await pressButton(t('note.moreTags'));
-  await pressButton(t('note.newTag'));
+  await pressButton(t('errorTags.newTag'));
   await captureScreen('note-new-tag');
   await pressButton(t('common.cancel'));
   await getField('planText').fill('word '.repeat(4001));

@@ -23,7 +23,7 @@ export const note = {
   saved: 'Note saved',
   nextNote: 'Next note',
   unsavedTitle: 'Unsaved changes',
-  unsavedChanges: 'These changes aren’t in the saved note yet.',
+  unsavedChanges: 'They aren’t in the saved note yet.',
   discardChanges: 'Discard changes',
   changesDiscarded: 'Back to the saved note',
 };

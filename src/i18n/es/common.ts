@@ -100,7 +100,7 @@ export const common: typeof english = {
     plurals: 'Plurales',
     pronouns: 'Pronombres',
     spelling: 'Ortografía',
-    questions: 'Interrogativas',
+    questions: 'Frases interrogativas',
     fluency: 'Fluidez',
   },
 };

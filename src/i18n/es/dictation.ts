@@ -14,7 +14,7 @@ export const dictation: typeof english = {
   reviewTitle: 'Revisa antes de añadir',
   reviewSubtitle: 'Se añadirá después de lo que ya has escrito.',
   insert: 'Añadir a la nota',
-  dismissed: 'Dictado sin añadir',
+  dismissed: 'No se ha añadido el dictado',
   deniedTitle: 'El micrófono está desactivado',
   deniedMessage:
     'Permite el micrófono y el reconocimiento de voz para dictar. También puedes escribir la nota.',
@@ -25,6 +25,6 @@ export const dictation: typeof english = {
       'Este teléfono no reconoce ese idioma sin conexión. Descárgalo en los ajustes de dictado del teléfono.',
     permissionDenied:
       'El micrófono o el reconocimiento de voz están desactivados en los ajustes del teléfono.',
-    interrupted: 'El dictado se ha interrumpido. Se conserva todo lo que se oyó.',
+    interrupted: 'El dictado se ha interrumpido. Se conserva todo lo que has dicho.',
   },
 };

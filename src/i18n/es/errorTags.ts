@@ -12,7 +12,7 @@ export const errorTags: typeof english = {
     duplicate: 'Ya tienes una etiqueta con este nombre.',
   },
   customSection: 'Tus etiquetas',
-  builtInSection: 'Etiquetas incluidas',
+  builtInSection: 'Etiquetas predefinidas',
   archivedSection: 'Archivadas',
   rename: 'Cambiar el nombre',
   resetLabel: 'Usar el nombre original',

@@ -5,11 +5,11 @@ export const note: typeof english = {
     saved: 'Borrador guardado',
     failed: 'Borrador sin guardar',
   },
-  draftFailed: 'No se pudo guardar el borrador. Lo que escribiste sigue aquí.',
+  draftFailed: 'No se ha podido guardar el borrador. Lo que has escrito sigue aquí.',
   status: 'Estado de la clase',
   otherNotesLabel: 'Otras notas · solo para ti',
   placeholders: {
-    coveredText: '¿Qué se vio en clase?',
+    coveredText: '¿Qué se ha visto en clase?',
     errorsText: 'Correcciones o ejemplos',
     homeworkText: '¿Qué deberes hay?',
     planText: '¿Qué toca después?',
@@ -25,7 +25,7 @@ export const note: typeof english = {
   saved: 'Nota guardada',
   nextNote: 'Siguiente nota',
   unsavedTitle: 'Cambios sin guardar',
-  unsavedChanges: 'Estos cambios aún no están en la nota guardada.',
+  unsavedChanges: 'Aún no están en la nota guardada.',
   discardChanges: 'Descartar cambios',
   changesDiscarded: 'Has vuelto a la nota guardada',
 };

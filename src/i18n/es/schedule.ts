@@ -22,7 +22,7 @@ export const schedule: typeof english = {
   moreFor: 'Más acciones para {{name}}',
   noStudent: 'Aún sin estudiante',
   link: 'Vincular',
-  linkEvent: 'Vincular «{{title}}»',
+  linkEvent: 'Vincular «{{title}}» con su estudiante',
   calendarOffTitle: 'Sin acceso al calendario',
   calendarOffMessage: 'Solo se muestran las clases añadidas aquí.',
   allowAccess: 'Permitir acceso',

@@ -1,15 +1,15 @@
 import type { timer as english } from '../en/timer';
 
 export const timer: typeof english = {
-  endsAt: 'Termina: {{time}}',
-  endedAt: 'Fin previsto: {{time}}',
+  endsAt: 'Termina a {{time, withArticle}}',
+  endedAt: 'Debía terminar a {{time, withArticle}}',
   paused: 'En pausa',
   ofDuration: 'de {{duration}}',
   overtime: 'de más',
-  tagPrompt: '¿Has oído un error? Tócalo',
+  tagPrompt: '¿Has oído un error? Márcalo',
   pause: 'Pausar',
   resume: 'Reanudar',
   endLesson: 'Terminar clase',
   overTitle: 'Esta clase ha terminado',
-  overMessage: 'El temporizador se ha detenido. Los errores que tocaste te esperan en la nota.',
+  overMessage: 'El temporizador se ha detenido. Los errores que has marcado te esperan en la nota.',
 };

@@ -4,7 +4,7 @@ export const widgets: typeof english = {
   now: 'Ahora',
   next: 'Siguiente',
   nextAt: 'Próxima clase: {{time}}',
-  lessonUntil: 'Fin de la clase: {{time}}',
+  lessonUntil: 'Clase hasta {{time, withArticle}}',
   todayCount_one: '{{count}} clase hoy',
   todayCount_other: '{{count}} clases hoy',
   noLessonsToday: 'Hoy no hay clases',
@@ -16,7 +16,7 @@ export const widgets: typeof english = {
   noEarnings: 'Todavía no tienes ingresos en {{month}}.',
   earningsExpired: 'Abre Lesson Notes para actualizar los ingresos de este mes.',
   countdownChannel: 'Cuenta atrás de la clase',
-  countdownEnds: 'Hora de fin: {{time}}',
+  countdownEnds: 'Termina a {{time, withArticle}}',
   countdownPaused: 'En pausa',
   countdownFinished: 'Se acabó el tiempo',
 };

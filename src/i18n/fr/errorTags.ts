@@ -12,7 +12,7 @@ export const errorTags: typeof english = {
     duplicate: 'Vous avez déjà une étiquette de ce nom.',
   },
   customSection: 'Vos étiquettes',
-  builtInSection: 'Étiquettes fournies',
+  builtInSection: 'Étiquettes prédéfinies',
   archivedSection: 'Archivées',
   rename: 'Renommer',
   resetLabel: 'Reprendre le nom d’origine',

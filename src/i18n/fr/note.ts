@@ -7,7 +7,7 @@ export const note: typeof english = {
   },
   draftFailed: 'Impossible d’enregistrer le brouillon. Votre texte est toujours là.',
   status: 'Statut du cours',
-  otherNotesLabel: 'Autres notes · rien que pour vous',
+  otherNotesLabel: 'Autres notes · pour vous uniquement',
   placeholders: {
     coveredText: 'Qu’avez-vous travaillé\u00a0?',
     errorsText: 'Corrections ou exemples',
@@ -25,7 +25,7 @@ export const note: typeof english = {
   saved: 'Note enregistrée',
   nextNote: 'Note suivante',
   unsavedTitle: 'Modifications non enregistrées',
-  unsavedChanges: 'Ces modifications ne sont pas encore dans la note enregistrée.',
+  unsavedChanges: 'Elles ne sont pas encore dans la note enregistrée.',
   discardChanges: 'Abandonner les modifications',
   changesDiscarded: 'Retour à la note enregistrée',
 };

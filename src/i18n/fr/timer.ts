@@ -6,10 +6,10 @@ export const timer: typeof english = {
   paused: 'En pause',
   ofDuration: 'sur {{duration}}',
   overtime: 'de dépassement',
-  tagPrompt: 'Une erreur entendue\u00a0? Touchez-la',
+  tagPrompt: 'Vous entendez une erreur\u00a0? Cochez-la',
   pause: 'Pause',
   resume: 'Reprendre',
   endLesson: 'Terminer',
   overTitle: 'Ce cours est terminé',
-  overMessage: 'Le minuteur s’est arrêté. Les erreurs que vous avez touchées vous attendent dans la note.',
+  overMessage: 'Le minuteur s’est arrêté. Les erreurs que vous avez cochées vous attendent dans la note.',
 };

@@ -31,7 +31,7 @@ test('shows the briefing points, level and goal, and no private notes', async ()
 test('opens the meeting link', async () => {
   const { services } = await openBriefing({ meetingUrl: 'https://meet.example.com/abc' });
 
-  await pressButton('Join');
+  await pressButton('Join video call');
 
   expect([...services.links.openedUrls]).toEqual(['https://meet.example.com/abc']);
 });
@@ -39,7 +39,7 @@ test('opens the meeting link', async () => {
 test('has no Join button for a link that is not http or https', async () => {
   await openBriefing({ meetingUrl: 'tel:5550100' });
 
-  expect(screen.queryByRole('button', { name: 'Join' })).toBeNull();
+  expect(screen.queryByRole('button', { name: 'Join video call' })).toBeNull();
 });
 
 test('undoes ticking off homework', async () => {

@@ -56,7 +56,13 @@ export function ErrorTagPicker(props: ErrorTagPickerProps): ReactElement {
         ))}
         {hasHiddenTags && <Chip label={t('note.moreTags')} onPress={() => setIsExpanded(true)} />}
         {canCreateTags && !isCreating && (
-          <Chip label={t('note.newTag')} icon={Plus} variant="dashed" onPress={() => setIsCreating(true)} />
+          <Chip
+            label={t('note.newTag')}
+            accessibilityLabel={t('errorTags.newTag')}
+            icon={Plus}
+            variant="dashed"
+            onPress={() => setIsCreating(true)}
+          />
         )}
       </Row>
       {isCreating && <NewTagField errorTags={errorTags} onFinish={finishCreating} />}

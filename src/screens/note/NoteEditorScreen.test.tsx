@@ -215,7 +215,7 @@ test.each([
 ])('%s', async (_, typedLabel, name, tagCount) => {
   const { context } = await openEditor();
 
-  await pressButton('Tag');
+  await pressButton('New tag');
   await typeText('New tag', typedLabel);
   await pressButton('Add');
 
