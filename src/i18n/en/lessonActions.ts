@@ -1,11 +1,9 @@
 export const lessonActions = {
   cancelLesson: 'Cancel lesson',
-  charge: 'Charge',
-  free: 'Make free',
   oppositeCharge: {
-    held: 'Make free: a lesson at no charge',
-    noShow: 'Charge for the missed lesson',
-    cancelled: 'Charge for the cancellation',
+    held: 'Free lesson',
+    noShow: 'Charge for a no-show',
+    cancelled: 'Cancel and charge',
   },
   addCharge: 'Charge for this lesson',
   removeCharge: 'Don’t charge',
@@ -13,7 +11,7 @@ export const lessonActions = {
   reinstated: 'Back on the schedule',
   skipNote: 'Skip the note',
   noteSkipped: 'Note skipped',
-  setPrice: 'Trial or own price',
+  setPrice: 'Trial or special price',
   confirmedCharged: {
     held: 'Marked as held',
     noShow: 'No-show, charged',
@@ -31,7 +29,7 @@ export const lessonActions = {
   noCreditUsed: 'Uses no package credit',
   notCounted: 'Not counted in earnings',
   atTrialPrice: 'At the trial price',
-  atOwnPrice: 'At this lesson’s own price',
+  atOwnPrice: 'At a special price',
   atUsualPrice: 'At the usual price',
   noPriceYet: 'No price set yet',
   throughPlatform: 'Paid through {{platform}}',

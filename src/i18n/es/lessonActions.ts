@@ -2,12 +2,10 @@ import type { lessonActions as english } from '../en/lessonActions';
 
 export const lessonActions: typeof english = {
   cancelLesson: 'Cancelar clase',
-  charge: 'Cobrar',
-  free: 'No cobrar',
   oppositeCharge: {
-    held: 'No cobrar la clase impartida',
-    noShow: 'Cobrar la ausencia',
-    cancelled: 'Cobrar la cancelación',
+    held: 'Clase gratis',
+    noShow: 'Cobrar como ausencia',
+    cancelled: 'Cancelar y cobrar',
   },
   addCharge: 'Cobrar esta clase',
   removeCharge: 'No cobrar',
@@ -28,8 +26,8 @@ export const lessonActions: typeof english = {
   },
   confirmedAll_one: '{{count}} clase marcada como impartida',
   confirmedAll_other: '{{count}} clases marcadas como impartidas',
-  fromPackage_one: 'Del bono · después queda {{count}}',
-  fromPackage_other: 'Del bono · después quedan {{count}}',
+  fromPackage_one: 'Del bono · quedará {{count}}',
+  fromPackage_other: 'Del bono · quedarán {{count}}',
   noCreditUsed: 'No se descuenta del bono',
   notCounted: 'No cuenta en los ingresos',
   atTrialPrice: 'A precio de prueba',

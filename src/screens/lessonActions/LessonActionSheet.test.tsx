@@ -15,13 +15,14 @@ async function openSheet(context) {
 
 test.each([
   [FUTURE_LESSON, /^Cancel lesson/, { status: 'cancelled', isCharged: false }],
-  [FUTURE_LESSON, /^Charge for the cancellation/, { status: 'cancelled', isCharged: true }],
+  [FUTURE_LESSON, /^Cancel and charge/, { status: 'cancelled', isCharged: true }],
   [
     { ...FUTURE_LESSON, status: 'cancelled', isCharged: true },
     /^Put back/,
     { status: 'scheduled', isCharged: false },
   ],
-  [ENDED_LESSON, /^Make free/, { status: 'held', isCharged: false }],
+  [ENDED_LESSON, /^Free lesson/, { status: 'held', isCharged: false }],
+  [ENDED_LESSON, /^Charge for a no-show/, { status: 'noShow', isCharged: true }],
   [ENDED_LESSON, /^Skip the note/, { status: 'scheduled', isNoteResolved: true }],
   [{ ...ENDED_LESSON, status: 'held', paidAtMs: 1 }, /^Mark as unpaid/, { paidAtMs: null }],
 ])('for the lesson %j, the action %s stores %j', async (lesson, actionName, expectedFields) => {
