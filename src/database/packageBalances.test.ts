@@ -59,3 +59,34 @@ test('clears the reminder when a credit is returned', async () => {
 
   expect(await getReminderTime()).toBeNull();
 });
+
+const PAID_LESSON = { paidAtMs: 1 };
+const PAID_LESSON_WITH_OWN_PRICE = { paidAtMs: 1, overridePriceMinorUnits: 1000 };
+
+test.each([
+  ['keeps', 'no later lesson', [], 0],
+  ['keeps', 'three unpaid lessons', [{}, {}, {}], 0],
+  ['keeps', 'a paid lesson with its own price', [PAID_LESSON_WITH_OWN_PRICE], 0],
+  ['omits', 'four unpaid lessons', [{}, {}, {}, {}], undefined],
+  ['omits', 'a lesson that was paid separately', [PAID_LESSON], undefined],
+])('%s the balance of a used package after %s', async (_verb, _description, laterLessons, expectedCount) => {
+  const { buyPackage, holdLesson, addLesson, getCreditCount } = await createMoneyContext();
+  await addLesson('2026-11-02T10:00', { status: 'held', ...PAID_LESSON });
+  await buyPackage({ lessonCount: 1 });
+  await holdLesson('2026-12-07T10:00');
+
+  for (const lesson of laterLessons) await addLesson('2027-01-04T10:00', { status: 'held', ...lesson });
+
+  expect(await getCreditCount()).toBe(expectedCount);
+});
+
+test('gives a balance again when a student who paid per lesson buys a package', async () => {
+  const { buyPackage, holdLesson, addLesson, getCreditCount } = await createMoneyContext();
+  await buyPackage({ lessonCount: 1 });
+  await holdLesson('2026-12-07T10:00');
+  await addLesson('2027-01-04T10:00', { status: 'held', ...PAID_LESSON });
+
+  await buyPackage({ purchaseDate: '2027-01-10' });
+
+  expect(await getCreditCount()).toBe(10);
+});

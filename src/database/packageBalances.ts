@@ -12,6 +12,9 @@ import { students } from './schema/students';
 
 export type { PackageBalance };
 
+// A student often takes a lesson or two on account before buying the package that covers them.
+const MAX_LESSON_COUNT_AWAITING_RENEWAL = 3;
+
 const PACKAGE_USAGE = packColumns<PackageUsage>({
   id: packages.id,
   studentId: packages.studentId,
@@ -39,12 +42,35 @@ export async function listPackageUsages(
   return rows.map((row) => row.usage);
 }
 
-/** A student who has never had a package has no entry. */
+/** Of `studentIds`, those who have paid for a lesson separately, or taken several, since their last package lesson. */
+async function listPerLessonStudentIds(handle: DatabaseHandle, studentIds: string[]): Promise<string[]> {
+  if (studentIds.length === 0) return [];
+  const rows = await handle.values<[string]>(sql`
+    select students.id from students
+    join lessons indexed by lessons_by_student on lessons.student_id = students.id and lessons.start_time_ms > coalesce((
+      select start_time_ms from lessons credited
+      where credited.student_id = students.id and credited.package_id is not null
+      order by start_time_ms desc limit 1
+    ), 0)
+    where students.id in ${studentIds} and is_charged and override_price_minor_units is null
+      and local_date >= (select max(purchase_date) from packages where packages.student_id = students.id)
+    group by students.id
+    having count(paid_at_ms) > 0 or count(*) > ${MAX_LESSON_COUNT_AWAITING_RENEWAL}
+  `);
+  return rows.map(([studentId]) => studentId);
+}
+
+/** A student who has never had a package, or who has no credit and now pays per lesson, has no entry. */
 export async function listPackageBalances(
   handle: DatabaseHandle,
   parameters: { studentIds: string[] },
 ): Promise<PackageBalance[]> {
-  return calculatePackageBalances(await listPackageUsages(handle, parameters));
+  const balances = calculatePackageBalances(await listPackageUsages(handle, parameters));
+  const perLessonStudentIds = await listPerLessonStudentIds(
+    handle,
+    balances.filter((balance) => balance.remainingLessonCount === 0).map((balance) => balance.studentId),
+  );
+  return balances.filter((balance) => !perLessonStudentIds.includes(balance.studentId));
 }
 
 /**

@@ -36,11 +36,20 @@ export interface UnpaidPackage extends UnpaidItemBase {
 
 export type UnpaidItem = UnpaidLesson | UnpaidPackage;
 
-/** What one student owes in one currency. */
-export interface UnpaidBalance extends Money {
-  studentId: string;
+export interface UnpaidCounts {
   lessonCount: number;
   packageCount: number;
+}
+
+export interface UnpaidGroup extends UnpaidCounts {
+  studentId: string;
+  /** The gross of the whole group, or null when its lessons have no price. */
+  amount: Money | null;
+}
+
+/** What one student owes in one currency. */
+export interface UnpaidBalance extends Money, UnpaidCounts {
+  studentId: string;
 }
 
 export interface UnpaidStatement {
@@ -59,10 +68,15 @@ const PRIVATE_STUDENT_IDS = sql`(
   where id not in (select student_id from price_records where effective_from_date is null)
 )`;
 
+const NO_LIMIT = -1;
+
+// A lesson whose price is zero is not owed.
+const IS_OWED = sql`coalesce(lessons.override_price_minor_units, price_records.price_minor_units) is not 0`;
+
 // Without INDEXED BY, SQLite chooses the package index, where most rows are null.
 function matchUnpaidLessons(studentId?: string): SQL {
   const studentIds = studentId === undefined ? PRIVATE_STUDENT_IDS : sql`(${studentId})`;
-  return sql`${LESSON_PLATFORM} = 'private' and lessons.rowid in (
+  return sql`${LESSON_PLATFORM} = 'private' and ${IS_OWED} and lessons.rowid in (
     select rowid from lessons indexed by lessons_unpaid
     where student_id in ${studentIds} and is_charged = 1 and paid_at_ms is null and package_id is null
   )`;
@@ -73,10 +87,10 @@ function getGrossAmount(pricing: LessonPricing): Money | null {
   return amount && { amountMinorUnits: amount.grossMinorUnits, currencyCode: amount.currencyCode };
 }
 
-/** Oldest first. A lesson whose price is zero is not owed. */
+/** Oldest first. */
 export async function listUnpaidLessons(
   handle: DatabaseHandle,
-  { studentId }: { studentId?: string },
+  { studentId, limit = NO_LIMIT }: { studentId?: string; limit?: number },
 ): Promise<UnpaidLesson[]> {
   const rows = await handle
     .select({
@@ -93,17 +107,16 @@ export async function listUnpaidLessons(
     .from(lessons)
     .innerJoin(students, eq(students.id, lessons.studentId))
     .leftJoin(priceRecords, matchEffectivePrice(lessons.studentId, lessons.localDate))
-    .where(matchUnpaidLessons(studentId));
-  return rows
-    .map((row): UnpaidLesson => ({
-      ...row.lesson,
-      kind: 'lesson',
-      studentName: row.studentName,
-      hasOwnPrice: row.pricing.overridePriceMinorUnits !== null,
-      amount: getGrossAmount(row.pricing),
-    }))
-    .filter((lesson) => lesson.amount?.amountMinorUnits !== 0)
-    .sort((first, second) => first.startTimeMs - second.startTimeMs);
+    .where(matchUnpaidLessons(studentId))
+    .orderBy(asc(lessons.startTimeMs))
+    .limit(limit);
+  return rows.map((row): UnpaidLesson => ({
+    ...row.lesson,
+    kind: 'lesson',
+    studentName: row.studentName,
+    hasOwnPrice: row.pricing.overridePriceMinorUnits !== null,
+    amount: getGrossAmount(row.pricing),
+  }));
 }
 
 async function listUnpaidPackages(handle: DatabaseHandle, studentId?: string): Promise<UnpaidPackage[]> {
@@ -132,13 +145,15 @@ async function listUnpaidPackages(handle: DatabaseHandle, studentId?: string): P
 /** Oldest first. Omit `studentId` for all students, archived ones included. */
 export async function listUnpaidItems(
   handle: DatabaseHandle,
-  { studentId }: { studentId?: string } = {},
+  { studentId, limit }: { studentId?: string; limit?: number } = {},
 ): Promise<UnpaidItem[]> {
   const items = [
     ...(await listUnpaidPackages(handle, studentId)),
-    ...(await listUnpaidLessons(handle, { studentId })),
+    ...(await listUnpaidLessons(handle, { studentId, limit })),
   ];
-  return items.sort((first, second) => Number(first.date > second.date) - Number(first.date < second.date));
+  return items
+    .sort((first, second) => Number(first.date > second.date) - Number(first.date < second.date))
+    .slice(0, limit);
 }
 
 export async function getUnpaidStatement(
@@ -151,40 +166,51 @@ export async function getUnpaidStatement(
   return { items, totals: sumByCurrency(items.map((item) => item.amount)) };
 }
 
-/** One entry per student and currency. Lessons with equal pricing are counted in SQL and priced once. */
-export async function listUnpaidBalances(handle: DatabaseHandle): Promise<UnpaidBalance[]> {
-  const lessonGroups = await handle
+/**
+ * One group per unpaid package, and per set of lessons with equal pricing, which are counted in SQL and priced once.
+ * Omit `studentId` for all students, archived ones included.
+ */
+export async function listUnpaidGroups(
+  handle: DatabaseHandle,
+  { studentId }: { studentId?: string } = {},
+): Promise<UnpaidGroup[]> {
+  const rows = await handle
     .select({ studentId: lessons.studentId, lessonCount: count(), pricing: LESSON_PRICING })
     .from(lessons)
     .leftJoin(priceRecords, matchEffectivePrice(lessons.studentId, lessons.localDate))
-    .where(matchUnpaidLessons())
+    .where(matchUnpaidLessons(studentId))
     .groupBy(
       lessons.studentId,
       priceRecords.id,
       lessons.overridePriceMinorUnits,
       lessons.overrideCurrencyCode,
     );
+  const lessonGroups = rows.map(({ pricing, ...row }) => {
+    const price = getGrossAmount(pricing);
+    const amount = price && { ...price, amountMinorUnits: price.amountMinorUnits * row.lessonCount };
+    return { ...row, amount, packageCount: 0 };
+  });
+  const packageGroups = (await listUnpaidPackages(handle, studentId)).map((item) => ({
+    studentId: item.studentId,
+    amount: item.amount,
+    lessonCount: 0,
+    packageCount: 1,
+  }));
+  return [...lessonGroups, ...packageGroups];
+}
 
+/** One entry per student and currency. Lessons with no price are omitted. */
+export async function listUnpaidBalances(handle: DatabaseHandle): Promise<UnpaidBalance[]> {
   const balances = new Map<string, UnpaidBalance>();
-  function addToBalance(studentId: string, amount: Money, lessonCount: number, packageCount: number): void {
-    const key = `${studentId} ${amount.currencyCode}`;
-    const balance = balances.get(key) ?? {
-      ...amount,
-      studentId,
-      amountMinorUnits: 0,
-      lessonCount: 0,
-      packageCount: 0,
-    };
-    balance.amountMinorUnits += amount.amountMinorUnits * (lessonCount + packageCount);
-    balance.lessonCount += lessonCount;
-    balance.packageCount += packageCount;
-    balances.set(key, balance);
+  for (const { amount, ...group } of await listUnpaidGroups(handle)) {
+    if (!amount) continue;
+    const key = `${group.studentId} ${amount.currencyCode}`;
+    const balance = balances.get(key);
+    if (balance) {
+      balance.amountMinorUnits += amount.amountMinorUnits;
+      balance.lessonCount += group.lessonCount;
+      balance.packageCount += group.packageCount;
+    } else balances.set(key, { ...group, ...amount });
   }
-
-  for (const group of lessonGroups) {
-    const amount = getGrossAmount(group.pricing);
-    if (amount && amount.amountMinorUnits > 0) addToBalance(group.studentId, amount, group.lessonCount, 0);
-  }
-  for (const { studentId, amount } of await listUnpaidPackages(handle)) addToBalance(studentId, amount, 0, 1);
   return [...balances.values()];
 }

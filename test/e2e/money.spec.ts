@@ -6,6 +6,8 @@ test('covers unpaid lessons with a new package after naming the changed totals',
   await page.getByRole('link', { name: 'Earnings' }).click();
   await page.getByRole('button', { name: '€60.00 unpaid · 2 lessons' }).click();
   await page.getByRole('button', { name: /^Priya Nair €60.00/ }).click();
+  await page.getByText('Oldest first').waitFor();
+  await page.getByRole('button', { name: /^Priya Nair €60.00/ }).click();
   await page.getByRole('tab', { name: 'Package' }).click();
 
   await page.getByRole('button', { name: 'Add package' }).click();
@@ -17,5 +19,5 @@ test('covers unpaid lessons with a new package after naming the changed totals',
 
   await expect(page.getByText('8 of 10 lessons left')).toBeVisible();
   await page.getByRole('button', { name: 'Back' }).click();
-  await expect(page.getByText('Everyone has paid')).toBeVisible();
+  await expect(page.getByText('Nothing left to pay')).toBeVisible();
 });

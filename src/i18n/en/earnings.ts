@@ -6,11 +6,13 @@ export const earnings = {
     year: 'Year',
   },
   previous: {
+    day: 'Previous day',
     week: 'Previous week',
     month: 'Previous month',
     year: 'Previous year',
   },
   next: {
+    day: 'Next day',
     week: 'Next week',
     month: 'Next month',
     year: 'Next year',
@@ -46,7 +48,7 @@ export const earnings = {
   markHeld: 'Mark as held: {{lesson}}',
   setPriceLabel: 'Set price: {{lesson}}',
   allConfirmedTitle: 'All confirmed',
-  allConfirmedMessage: 'No lesson in this period is waiting for you.',
+  allConfirmedMessage: 'Nothing in this period is left to confirm.',
   allPricedTitle: 'Every lesson has a price',
   allPricedMessage: 'They now count in your earnings.',
   export: 'Export as CSV',
@@ -62,4 +64,9 @@ export const earnings = {
     platform: 'Platform',
     category: 'Counted as',
   },
+  earnedAmount: '{{amount}} earned',
+  expectedAmount: '{{amount}} expected',
+  seeLessons_one: 'See the lesson',
+  seeLessons_other: 'See {{count}} lessons',
+  grossAndCommission: '{{gross}} before {{commission}} commission',
 };

@@ -38,4 +38,6 @@ export const packages = {
   deleteUsedMessage_other:
     'Its {{count}} lessons move to another package, or go back to the usual price and may show as unpaid.',
   deleted: 'Package deleted',
+  perLessonTitle: 'Paying per lesson',
+  perLessonMessage: 'The last package is used up, and lessons are now at the usual price.',
 };

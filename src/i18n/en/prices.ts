@@ -41,10 +41,18 @@ export const prices = {
   lessonKinds: {
     usual: 'Usual',
     trial: 'Trial',
-    own: 'Own price',
+    own: 'Special',
   },
   usualTitle: 'The usual price',
   usualHint: 'This lesson uses the student’s package while it has credit, and their price otherwise.',
   overrideHint:
     'For this lesson only, such as a trial, a double lesson or a cancellation fee. It uses no package credit.',
+  readAs: 'Read as {{amount}}',
+  setPrices: 'Set prices',
+  firstPricesHint: 'These prices apply from each student’s first lesson.',
+  firstPricesLimit: 'You can set {{limit}} at a time.',
+  differentPriceHint: 'Does anyone pay a different price?',
+  noPriceEntered: 'Enter at least one price.',
+  savedCount_one: 'Price saved for {{count}} student',
+  savedCount_other: 'Prices saved for {{count}} students',
 };

@@ -19,4 +19,6 @@ export const unpaid = {
   packageCount_other: '{{count}} packages',
   emptyTitle: 'Everyone has paid',
   emptyMessage: 'Private lessons and packages stay here until you mark them as paid.',
+  itemsHeading: 'Oldest first',
+  settledTitle: 'Nothing left to pay',
 };

@@ -22,7 +22,7 @@ export const packages: typeof english = {
   perLesson: 'Por clase',
   purchaseDate: 'Fecha de compra',
   paid: 'Pagado',
-  unpaidHint: 'Aparecerá en Pendientes hasta que lo marques como pagado.',
+  unpaidHint: 'Aparecerá en Pagos pendientes hasta que lo marques como pagado.',
   coverUnpaid_one: 'Cubrir {{count}} clase sin pagar',
   coverUnpaid_other: 'Cubrir {{count}} clases sin pagar',
   coverHint: 'Se descuentan de este bono, empezando por la más antigua.',
@@ -40,4 +40,6 @@ export const packages: typeof english = {
   deleteUsedMessage_other:
     'Sus {{count}} clases pasan a otro bono, o vuelven al precio habitual y pueden quedar pendientes de pago.',
   deleted: 'Bono eliminado',
+  perLessonTitle: 'Paga por clase',
+  perLessonMessage: 'El último bono se agotó y las clases se cobran ahora al precio habitual.',
 };

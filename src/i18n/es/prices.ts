@@ -36,7 +36,7 @@ export const prices: typeof english = {
   startDateHint: 'Las clases anteriores mantienen su precio.',
   duplicateDate: 'Ya hay otro precio desde entonces. Elige otra fecha o corrige ese precio.',
   saved: 'Precio guardado',
-  removePrice: 'Quitar precio',
+  removePrice: 'Eliminar precio',
   removed: 'Precio eliminado',
   lessonTitle: 'Precio de la clase',
   lessonKind: 'Tipo de precio',
@@ -49,4 +49,12 @@ export const prices: typeof english = {
   usualHint: 'Esta clase se descuenta del bono mientras queden clases y, si no, se cobra al precio habitual.',
   overrideHint:
     'Solo para esta clase: una prueba, una clase doble o un cargo por cancelación. No se descuenta del bono.',
+  readAs: 'Se guardará como {{amount}}',
+  setPrices: 'Poner precios',
+  firstPricesHint: 'Estos precios se aplican desde la primera clase de cada estudiante.',
+  firstPricesLimit: 'Puedes poner {{limit}} cada vez.',
+  differentPriceHint: '¿Alguien paga otro precio?',
+  noPriceEntered: 'Escribe al menos un precio.',
+  savedCount_one: 'Precio guardado para {{count}} estudiante',
+  savedCount_other: 'Precios guardados para {{count}} estudiantes',
 };

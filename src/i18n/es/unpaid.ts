@@ -1,7 +1,7 @@
 import type { unpaid as english } from '../en/unpaid';
 
 export const unpaid: typeof english = {
-  title: 'Pendientes',
+  title: 'Pagos pendientes',
   totalOwed: 'Te deben',
   notPaid: 'Sin pagar',
   markPaid: 'Marcar como pagado',
@@ -11,8 +11,8 @@ export const unpaid: typeof english = {
   markAllPaidLabel: 'Todo pagado: {{name}}',
   markedPaid: 'Pago registrado',
   markedUnpaid: 'Pago anulado',
-  remind: 'Recordar',
-  remindLabel: 'Recordar el pago a {{name}}',
+  remind: 'Avisar',
+  remindLabel: 'Avisar del pago a {{name}}',
   statement: 'Extracto',
   statementLabel: 'Extracto de {{name}}',
   packageItem_one: 'Bono de {{count}} clase',
@@ -21,4 +21,6 @@ export const unpaid: typeof english = {
   packageCount_other: '{{count}} bonos',
   emptyTitle: 'Todo está pagado',
   emptyMessage: 'Las clases particulares y los bonos aparecen aquí hasta que registras su pago.',
+  itemsHeading: 'Por antigüedad',
+  settledTitle: 'No queda nada por pagar',
 };

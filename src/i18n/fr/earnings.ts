@@ -8,11 +8,13 @@ export const earnings: typeof english = {
     year: 'Année',
   },
   previous: {
+    day: 'Jour précédent',
     week: 'Semaine précédente',
     month: 'Mois précédent',
     year: 'Année précédente',
   },
   next: {
+    day: 'Jour suivant',
     week: 'Semaine suivante',
     month: 'Mois suivant',
     year: 'Année suivante',
@@ -39,7 +41,7 @@ export const earnings: typeof english = {
   barLabel: '{{period}}\u00a0: gagné {{earned}}, prévu {{pending}}',
   allLessons: 'Tous les cours',
   emptyTitle: 'Pas encore de revenus',
-  emptyMessage: 'Définissez le tarif d’un élève pour voir vos revenus.',
+  emptyMessage: 'Indiquez vos tarifs pour voir vos revenus.',
   openStudents: 'Voir les élèves',
   emptyPeriodTitle: 'Aucun cours à compter',
   emptyPeriodMessage: 'Les cours prévus ou facturés de cette période apparaissent ici.',
@@ -64,4 +66,9 @@ export const earnings: typeof english = {
     platform: 'Plateforme',
     category: 'Compté comme',
   },
+  earnedAmount: 'Gagné\u00a0: {{amount}}',
+  expectedAmount: 'Prévu\u00a0: {{amount}}',
+  seeLessons_one: 'Voir le cours',
+  seeLessons_other: 'Voir les {{count}} cours',
+  grossAndCommission: '{{gross}} brut, dont {{commission}} de commission',
 };

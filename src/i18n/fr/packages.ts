@@ -13,7 +13,7 @@ export const packages: typeof english = {
   renewalMessage: 'Message de renouvellement',
   addPackage: 'Ajouter un forfait',
   emptyTitle: 'Pas encore de forfait',
-  emptyMessage: 'Ajoutez les cours achetés à l’avance et recevez un rappel avant qu’il n’en reste plus.',
+  emptyMessage: 'Ajoutez les cours achetés à l’avance et recevez un rappel avant la fin du forfait.',
   newTitle: 'Nouveau forfait',
   renewTitle: 'Renouveler le forfait',
   editTitle: 'Modifier le forfait',
@@ -40,4 +40,6 @@ export const packages: typeof english = {
   deleteUsedMessage_other:
     'Ses {{count}} cours passent sur un autre forfait, ou reviennent au tarif habituel et peuvent figurer dans les impayés.',
   deleted: 'Forfait supprimé',
+  perLessonTitle: 'Paiement au cours',
+  perLessonMessage: 'Le dernier forfait est épuisé et les cours sont désormais au tarif habituel.',
 };

@@ -2,10 +2,10 @@ import type { prices as english } from '../en/prices';
 
 export const prices: typeof english = {
   platform: 'Plateforme',
-  price: 'Prix',
-  pricePerLesson: 'Prix du cours',
+  price: 'Tarif',
+  pricePerLesson: 'Tarif par cours',
   commission: 'Commission',
-  presetHint: 'Les taux de {{platform}} varient. Vérifiez le vôtre.',
+  presetHint: 'Les taux varient sur {{platform}}. Vérifiez le vôtre.',
   youReceive: 'Vous recevez',
   invalidPrice: 'Saisissez un montant, par exemple 22,50.',
   invalidWholePrice: 'Saisissez un montant entier, par exemple 3000.',
@@ -21,7 +21,7 @@ export const prices: typeof english = {
   historyHint: 'Un nouveau tarif ne modifie pas les cours précédents.',
   changeTitle_one: 'Modifier {{count}} cours passé\u00a0?',
   changeTitle_other: 'Modifier {{count}} cours passés\u00a0?',
-  changedTotals: 'Vos revenus pour cet élève changent\u00a0:',
+  changedTotals: 'Vos revenus pour ces cours changent\u00a0:',
   sameTotals: 'Vos totaux mensuels ne changent pas.',
   monthChange: '{{month}}\u00a0: {{previous}} → {{next}}',
   moreTotals_one: 'et {{count}} autre total',
@@ -29,7 +29,7 @@ export const prices: typeof english = {
   applyChange: 'Modifier',
   newTitle: 'Nouveau tarif',
   editTitle: 'Corriger le tarif',
-  appliesFrom: 'Point de départ',
+  appliesFrom: 'Début du tarif',
   firstLesson: 'Premier cours',
   aDate: 'Une date',
   startDate: 'Date de début',
@@ -38,7 +38,7 @@ export const prices: typeof english = {
   saved: 'Tarif enregistré',
   removePrice: 'Supprimer le tarif',
   removed: 'Tarif supprimé',
-  lessonTitle: 'Prix du cours',
+  lessonTitle: 'Tarif du cours',
   lessonKind: 'Type de tarif',
   lessonKinds: {
     usual: 'Habituel',
@@ -49,4 +49,12 @@ export const prices: typeof english = {
   usualHint: 'Ce cours est décompté du forfait tant qu’il en reste, sinon il est facturé au tarif habituel.',
   overrideHint:
     'Pour ce cours uniquement\u00a0: essai, cours double ou frais d’annulation. Il n’est pas décompté du forfait.',
+  readAs: 'Sera enregistré comme {{amount}}',
+  setPrices: 'Fixer les tarifs',
+  firstPricesHint: 'Ces tarifs s’appliquent dès le premier cours de chaque élève.',
+  firstPricesLimit: 'Vous pouvez en fixer {{limit}} à la fois.',
+  differentPriceHint: 'Un tarif différent pour quelqu’un\u00a0?',
+  noPriceEntered: 'Saisissez au moins un tarif.',
+  savedCount_one: 'Tarif enregistré pour {{count}} élève',
+  savedCount_other: 'Tarifs enregistrés pour {{count}} élèves',
 };

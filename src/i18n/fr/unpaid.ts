@@ -21,4 +21,6 @@ export const unpaid: typeof english = {
   packageCount_other: '{{count}} forfaits',
   emptyTitle: 'Tout est réglé',
   emptyMessage: 'Les cours particuliers et les forfaits restent ici jusqu’à leur règlement.',
+  itemsHeading: 'Par ancienneté',
+  settledTitle: 'Plus rien à régler',
 };

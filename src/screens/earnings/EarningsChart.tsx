@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
@@ -10,8 +10,9 @@ import {
   type ChartBar,
   type EarningsPeriod,
 } from '../../domain/earningsPeriod';
-import type { DateRange } from '../../domain/localDate';
+import { countDaysBetween, type DateRange, type LocalDate } from '../../domain/localDate';
 import { useFormatters } from '../../stores/useFormatters';
+import { useServices } from '../../stores/useStores';
 import { Column, Row } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 import { spacing } from '../../ui/theme/tokens';
@@ -19,6 +20,7 @@ import { createStylesHook, useTheme } from '../../ui/theme/useTheme';
 import { Touchable } from '../../ui/Touchable';
 import { useTransitionValue } from '../../ui/useTransitionValue';
 import { formatDateRange } from './formatDateRange';
+import { SelectedBarRow } from './SelectedBarRow';
 
 const PLOT_HEIGHT = 112;
 const MIN_BAR_HEIGHT = 6;
@@ -71,6 +73,12 @@ function AxisLabels({ period, bars }: { period: EarningsPeriod; bars: ChartBar[]
   );
 }
 
+/** `bars` must not be empty. */
+function findNearestBar(bars: ChartBar[], target: ChartBar): ChartBar {
+  const getDistance = (bar: ChartBar): number => Math.abs(countDaysBetween(bar.startDate, target.startDate));
+  return bars.reduce((nearestBar, bar) => (getDistance(bar) < getDistance(nearestBar) ? bar : nearestBar));
+}
+
 interface EarningsChartProps {
   period: EarningsPeriod;
   days: DayEarnings[];
@@ -86,6 +94,15 @@ export function EarningsChart({ period, days, currencyCode, onOpenRange }: Earni
   const formatters = useFormatters();
   const bars = listChartBars(period, days);
   const maximumMinorUnits = getChartMaximum(bars);
+  const { haptics } = useServices();
+  const [selectedDate, setSelectedDate] = useState<LocalDate | null>(null);
+  const filledBars = bars.filter((bar) => bar.lessonCount > 0);
+  const selectedBar = filledBars.find((bar) => bar.startDate === selectedDate);
+
+  function toggleBar(bar: ChartBar): void {
+    haptics.playFeedback('selection');
+    setSelectedDate(bar === selectedBar ? null : bar.startDate);
+  }
 
   function formatBarLabel(bar: ChartBar): string {
     return t('earnings.barLabel', {
@@ -108,15 +125,22 @@ export function EarningsChart({ period, days, currencyCode, onOpenRange }: Earni
       <Row style={styles.plot}>
         {bars.map((bar) =>
           bar.lessonCount === 0 ? (
-            <View key={bar.startDate} style={styles.column}>
+            <Touchable
+              key={bar.startDate}
+              aria-hidden
+              tabIndex={-1}
+              onPress={() => toggleBar(findNearestBar(filledBars, bar))}
+              style={styles.column}
+            >
               <View style={[styles.bar, styles.emptyBar]} />
-            </View>
+            </Touchable>
           ) : (
             <Touchable
               key={bar.startDate}
               aria-label={formatBarLabel(bar)}
-              onPress={() => onOpenRange({ startDate: bar.startDate, endDate: bar.endDate })}
-              style={styles.column}
+              aria-expanded={bar === selectedBar}
+              onPress={() => toggleBar(bar)}
+              style={[styles.column, bar === selectedBar && styles.selectedColumn]}
             >
               <Bar bar={bar} maximumMinorUnits={maximumMinorUnits} />
             </Touchable>
@@ -124,6 +148,16 @@ export function EarningsChart({ period, days, currencyCode, onOpenRange }: Earni
         )}
       </Row>
       <AxisLabels period={period} bars={bars} />
+      {selectedBar && (
+        <SelectedBarRow
+          bars={filledBars}
+          selectedBar={selectedBar}
+          periodUnit={period.unit}
+          currencyCode={currencyCode}
+          onSelect={toggleBar}
+          onOpen={() => onOpenRange({ startDate: selectedBar.startDate, endDate: selectedBar.endDate })}
+        />
+      )}
     </Column>
   );
 }
@@ -132,6 +166,7 @@ const useStyles = createStylesHook(({ colors }) => ({
   maximum: { alignSelf: 'flex-end' },
   plot: { height: PLOT_HEIGHT, gap: 0 },
   column: { flex: 1, height: '100%', alignItems: 'center', justifyContent: 'flex-end' },
+  selectedColumn: { borderRadius: 8, backgroundColor: colors.border },
   bar: { width: '72%', maxWidth: 22, borderRadius: 8, justifyContent: 'flex-end', overflow: 'hidden' },
   emptyBar: { height: 3, backgroundColor: colors.surfaceMuted },
   pendingFill: { ...StyleSheet.absoluteFill, backgroundColor: colors.accent, opacity: 0.28 },

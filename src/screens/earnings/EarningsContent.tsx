@@ -64,6 +64,7 @@ export const EarningsContent = observer(function EarningsContent({
                 isPast={period.endDate < clock.todayDate && earnings.upcoming.lessonCount === 0}
               />
               <EarningsChart
+                key={period.unit}
                 period={period}
                 days={earnings.days}
                 currencyCode={currencyCode}

@@ -4,11 +4,16 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Tag from 'lucide-react-native/icons/tag';
 import Wallet from 'lucide-react-native/icons/wallet';
+import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { EarningsOverview } from '../../database/earningsOverview';
+import { listUnpricedStudents } from '../../database/unpricedStudents';
+import type { DateRange } from '../../domain/localDate';
 import { sumByCurrency } from '../../domain/sumByCurrency';
 import { useFormatters } from '../../stores/useFormatters';
+import { useLiveQuery } from '../../stores/useLiveQuery';
+import { useStores } from '../../stores/useStores';
 import { Icon } from '../../ui/Icon';
 import { Text } from '../../ui/Text';
 import { MIN_TOUCH_SIZE, radius, spacing } from '../../ui/theme/tokens';
@@ -37,6 +42,31 @@ function Notice({
   );
 }
 
+/** Opens the form for students who have never had a price, or else the lessons that no price covers. */
+const UnpricedNotice = observer(function UnpricedNotice({
+  range,
+  lessonCount,
+}: {
+  range: DateRange;
+  lessonCount: number;
+}): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { todayDate } = useStores().clock;
+  const hasUnpricedStudents = !!useLiveQuery(listUnpricedStudents, { todayDate, range }).data?.length;
+  return (
+    <Notice
+      icon={Tag}
+      label={t('earnings.unpriced', { count: lessonCount })}
+      onPress={() =>
+        hasUnpricedStudents
+          ? navigation.navigate('PriceForm')
+          : navigation.navigate('EarningsLessons', { ...range, filter: 'unpriced' })
+      }
+    />
+  );
+});
+
 /** What needs the tutor's attention, in every currency. */
 export function EarningsNotices({ overview }: { overview: EarningsOverview }): ReactElement {
   const { t } = useTranslation();
@@ -55,10 +85,6 @@ export function EarningsNotices({ overview }: { overview: EarningsOverview }): R
     ? t('earnings.toConfirmAmount', { amount: toConfirmText })
     : t('earnings.categories.toConfirm');
   const unpaidText = sumByCurrency(unpaidBalances).map(formatMoney).join(' + ');
-  const unpaidCounts = {
-    lessonCount: unpaidBalances.reduce((sum, balance) => sum + balance.lessonCount, 0),
-    packageCount: unpaidBalances.reduce((sum, balance) => sum + balance.packageCount, 0),
-  };
 
   return (
     <>
@@ -72,16 +98,12 @@ export function EarningsNotices({ overview }: { overview: EarningsOverview }): R
       {unpaidBalances.length > 0 && (
         <Notice
           icon={Wallet}
-          label={`${t('earnings.unpaidAmount', { amount: unpaidText })} · ${formatUnpaidCounts(t, unpaidCounts)}`}
+          label={`${t('earnings.unpaidAmount', { amount: unpaidText })} · ${formatUnpaidCounts(t, unpaidBalances)}`}
           onPress={() => navigation.navigate('Unpaid')}
         />
       )}
       {unpricedLessonCount > 0 && (
-        <Notice
-          icon={Tag}
-          label={t('earnings.unpriced', { count: unpricedLessonCount })}
-          onPress={() => navigation.navigate('EarningsLessons', { startDate, endDate, filter: 'unpriced' })}
-        />
+        <UnpricedNotice range={{ startDate, endDate }} lessonCount={unpricedLessonCount} />
       )}
     </>
   );

@@ -23,9 +23,19 @@ test('opens only the lessons of a pressed bar', async () => {
   await renderEarnings({ lessons: [HELD_LESSON, { start: '2027-01-05T11:00', status: 'held' }] });
 
   await pressButton(/4 January: €30.00 earned, €0.00 expected/);
+  await pressButton(/See the lesson/);
 
   expect(await screen.findByText(/4 Jan, 10:00/)).toBeOnTheScreen();
   expect(screen.queryByText(/5 Jan, 11:00/)).toBeNull();
+});
+
+test('steps from a selected bar to the next day that has lessons', async () => {
+  await renderEarnings({ lessons: [HELD_LESSON, { start: '2027-01-20T11:00' }] });
+  await pressButton(/4 January: €30.00 earned/);
+
+  await pressButton('Next day');
+
+  expect(screen.getByText('€30.00 expected')).toBeOnTheScreen();
 });
 
 test('restores a confirmed backlog on Undo', async () => {
@@ -39,11 +49,11 @@ test('restores a confirmed backlog on Undo', async () => {
   expect(await screen.findAllByRole('button', { name: /^Mark as held/ })).toHaveLength(2);
 });
 
-test('prices the lessons that have no price from the prompt', async () => {
-  await renderEarnings({ price: null, lessons: [HELD_LESSON] });
+test('prices a lesson that is older than the first price from the prompt', async () => {
+  await renderEarnings({ price: { effectiveFromDate: '2027-01-10' }, lessons: [HELD_LESSON] });
   await pressButton('1 lesson has no price');
 
-  await pressButton(/^Set price/);
+  await pressButton(/^Set price:/);
   await typeText('Price per lesson', '22,50');
   await pressButton('Save');
 

@@ -1,47 +1,24 @@
-import { useFocusEffect, useNavigation } from '@react-navigation/native';
+import { useFocusEffect } from '@react-navigation/native';
 import Share from 'lucide-react-native/icons/share';
-import Users from 'lucide-react-native/icons/users';
 import { observer } from 'mobx-react-lite';
 import { useCallback, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { getEarningsOverview, type EarningsOverview } from '../../database/earningsOverview';
+import { getEarningsOverview } from '../../database/earningsOverview';
 import { containsDate, getEarningsPeriod, PERIOD_UNITS, type PeriodUnit } from '../../domain/earningsPeriod';
 import type { LocalDate } from '../../domain/localDate';
 import { useFormatters } from '../../stores/useFormatters';
 import { useLiveQuery } from '../../stores/useLiveQuery';
 import { useStores } from '../../stores/useStores';
 import { Button } from '../../ui/Button';
-import { EmptyState } from '../../ui/EmptyState';
 import { IconButton } from '../../ui/IconButton';
 import { QueryView } from '../../ui/QueryView';
-import { Screen, ScreenScrollView } from '../../ui/Screen';
+import { Screen } from '../../ui/Screen';
 import { LargeTitle } from '../../ui/ScreenHeader';
 import { SegmentedControl } from '../../ui/SegmentedControl';
 import { EarningsContent } from './EarningsContent';
-import { EarningsNotices } from './EarningsNotices';
+import { NoPricesState } from './NoPricesState';
 import { PeriodStepper } from './PeriodStepper';
 import { useExportEarnings } from './useExportEarnings';
-
-function NoPricesState({ overview }: { overview: EarningsOverview }): ReactElement {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
-  return (
-    <ScreenScrollView>
-      <LargeTitle title={t('common.drawer.Earnings')} />
-      <EarningsNotices overview={overview} />
-      <EmptyState
-        illustration="chart"
-        title={t('earnings.emptyTitle')}
-        message={t('earnings.emptyMessage')}
-        action={{
-          label: t('earnings.openStudents'),
-          icon: Users,
-          onPress: () => navigation.navigate('Main', { screen: 'Students' }, { pop: true }),
-        }}
-      />
-    </ScreenScrollView>
-  );
-}
 
 export const EarningsScreen = observer(function EarningsScreen(): ReactElement {
   const { t } = useTranslation();

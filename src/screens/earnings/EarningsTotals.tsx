@@ -102,8 +102,12 @@ export function EarningsStatistics({ earnings }: { earnings: CurrencyEarnings })
       </Text>
       {earned.commissionMinorUnits > 0 && (
         <Text variant="secondary" color="textSecondary" style={styles.figure}>
-          {t('earnings.commission', {
-            amount: formatMoney({ amountMinorUnits: earned.commissionMinorUnits, currencyCode }),
+          {t('earnings.grossAndCommission', {
+            gross: formatMoney({
+              amountMinorUnits: earned.netMinorUnits + earned.commissionMinorUnits,
+              currencyCode,
+            }),
+            commission: formatMoney({ amountMinorUnits: earned.commissionMinorUnits, currencyCode }),
           })}
         </Text>
       )}

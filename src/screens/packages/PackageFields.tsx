@@ -9,6 +9,7 @@ import { DateField } from '../../ui/form/DateTimeFields';
 import { FieldRow } from '../../ui/form/Field';
 import { FormTextField } from '../../ui/form/TextField';
 import { SwitchRow } from '../../ui/SwitchRow';
+import { AmountField } from '../prices/AmountField';
 import { AmountSummary } from '../prices/AmountSummary';
 import { parseCount, type PackageFormOutput, type PackageFormValues } from './packageSchema';
 
@@ -74,13 +75,11 @@ export function PackageFields({
           />
         </FieldRow>
         <FieldRow>
-          <FormTextField
+          <AmountField
             control={control}
             name="priceText"
             label={t('packages.totalPrice')}
-            inputMode="decimal"
-            returnKeyType="done"
-            shouldFill
+            currencyCode={currencyField.value}
           />
           <CurrencyField value={currencyField.value} onChange={currencyField.onChange} shouldFill />
         </FieldRow>

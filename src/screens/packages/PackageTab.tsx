@@ -86,7 +86,7 @@ function CurrentPackageCard({
             label={t('unpaid.markPaid')}
             variant="plain"
             size="small"
-            onPress={() => markPaid.run([{ kind: 'package', id: usage.id }])}
+            onPress={() => markPaid.run({ item: { kind: 'package', id: usage.id } })}
           />
         </Row>
       )}

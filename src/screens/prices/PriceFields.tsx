@@ -11,9 +11,10 @@ import { useFormatters } from '../../stores/useFormatters';
 import { Chip } from '../../ui/Chip';
 import { CurrencyField } from '../../ui/form/CurrencyField';
 import { Field, FieldRow } from '../../ui/form/Field';
-import { FormTextField } from '../../ui/form/TextField';
 import { Row } from '../../ui/Stack';
+import { AmountField } from './AmountField';
 import { AmountSummary } from './AmountSummary';
+import { CommissionField } from './CommissionField';
 import { parseCommission, type PriceFormValues } from './priceSchema';
 
 type PriceControl = Control<{ price: PriceFormValues }>;
@@ -81,32 +82,20 @@ export function PriceFields<Values extends { price: PriceFormValues }, Output>(
   const control = props.control as unknown as PriceControl;
   const { field: currencyField } = useController({ control, name: 'price.currencyCode' });
   const platform = useWatch({ control, name: 'price.platform' });
-  const hasPreset = PLATFORM_PRESETS[platform].commissionBasisPoints > 0;
 
   return (
     <>
       {!props.isSingleLesson && <PlatformField control={control} />}
       <FieldRow>
-        <FormTextField
+        <AmountField
           control={control}
           name="price.priceText"
           label={t(props.isSingleLesson ? 'prices.price' : 'prices.pricePerLesson')}
-          inputMode="decimal"
-          returnKeyType="done"
-          shouldFill
+          currencyCode={currencyField.value}
         />
         <CurrencyField value={currencyField.value} onChange={currencyField.onChange} shouldFill />
       </FieldRow>
-      <FormTextField
-        control={control}
-        name="price.commissionText"
-        label={t('prices.commission')}
-        hint={hasPreset ? t('prices.presetHint', { platform: t(`common.platforms.${platform}`) }) : undefined}
-        suffix="%"
-        inputMode="decimal"
-        returnKeyType="done"
-        selectTextOnFocus
-      />
+      <CommissionField control={control} name="price.commissionText" platform={platform} />
       <NetAmount control={control} />
     </>
   );

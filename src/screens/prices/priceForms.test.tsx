@@ -24,6 +24,15 @@ test('shows the net amount of the platform’s preset while typing', async () =>
   expect(screen.getByText('€13.74')).toBeOnTheScreen();
 });
 
+test('shows how an ambiguous amount is read', async () => {
+  const context = await createMoneyScreenContext();
+  await renderApp(context, 'PriceForm', { studentId: context.studentId });
+
+  await typeText('Price per lesson', '1.500');
+
+  expect(screen.getByText('Read as €1,500.00')).toBeOnTheScreen();
+});
+
 test('stores no backdated price when the tutor declines the change', async () => {
   const context = await createMoneyScreenContext({ lessons: [HELD_LESSON] });
   await renderApp(context, 'PriceForm', { studentId: context.studentId });
