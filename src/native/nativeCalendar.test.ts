@@ -111,3 +111,13 @@ test('deletes an event', async () => {
 
   expect(event.delete).toHaveBeenCalled();
 });
+
+test.each(['arab', 'arabext', 'deva', 'beng', 'mymr'])(
+  'parses a start that Android writes in the numbering system %s',
+  async (numberingSystem) => {
+    const numberFormat = new Intl.NumberFormat('en', { numberingSystem });
+    const startDate = START.replace(/\d/g, (digit) => numberFormat.format(Number(digit)));
+
+    expect((await readEvent({ startDate })).startTimeMs).toBe(SPAN.startTimeMs);
+  },
+);

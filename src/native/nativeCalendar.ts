@@ -7,8 +7,18 @@ import type { Calendar, EventQuery, EventReference } from '../services/Calendar'
 /** The spellings of iOS and Android. */
 const CANCELLED_STATUSES: string[] = ['cancelled', 'canceled'];
 
+/** The digit zero is at offset 6 of its 16 code points in the Indic blocks, and at offset 0 in the others. */
+function toAsciiDigit(digit: string): string {
+  const codePoint = digit.charCodeAt(0);
+  const zeroOffset = codePoint >= 0x0966 && codePoint <= 0x0def ? 6 : 0;
+  return String((codePoint % 16) - zeroOffset);
+}
+
+/** Android writes the ISO string with the digits of the device's locale, which Date cannot parse. */
 function parseTime(time: string | Date): number {
-  return new Date(time).getTime();
+  return new Date(
+    typeof time === 'string' ? time.replace(/(?![0-9])\p{Nd}/gu, toAsciiDigit) : time,
+  ).getTime();
 }
 
 function toCalendarEvent(event: ExpoCalendarEvent): CalendarEvent {
