@@ -1,14 +1,15 @@
 import { removeCancelledPrefix } from './calendarEvent';
 import { isTitleWord, LESSON_WORDS, SURNAME_PARTICLES } from './lessonWords';
+import { EVENT_NAME_WORDS, PERSONAL_EVENT_WORDS } from './nonNameWords';
 import { isUnspacedScript, listWords } from './tokenizeTitle';
 
 export interface TitleName {
   name: string;
-  /** The title has a lesson word, or pairs the name with the tutor's. */
+  /** The title marks a lesson or pairs the name with the tutor's, and is not a personal event. */
   isLikelyLesson: boolean;
 }
 
-interface NamePair {
+export interface NamePair {
   guestName: string;
   hostName: string;
 }
@@ -17,91 +18,115 @@ const MAX_TITLE_LENGTH = 200;
 const NAME_PATTERN = /^\p{L}[\p{L}\p{M}.'’-]*( [\p{L}][\p{L}\p{M}.'’-]*){0,5}$/u;
 const SEGMENT_SEPARATOR = /\s[-–—|/@·]\s|[:,()[\]]/;
 const WITH_PATTERN = /(?:^|\s)(?:with|w\/|con|avec)\s(.+)$/i;
-const BETWEEN_PATTERN = /\s(?:between|entre)\s(.+?)\s(?:and|y|et)\s(.+)$/i;
-const AND_PATTERN = /^(.+?)\s(?:and|y|et|&)\s([^:(]+)/i;
+// "Bachata class" and "Clase de bachata" name a subject, where "Ana lesson" and "Clase de Ana" name a person.
+const SUBJECT_PATTERN = /^\S+ (?:[Cc]lass|[Ss]ession|[Tt]rial)$|^\S+ (?:de |d['’])\p{Ll}\S*$/u;
 
-function cleanTitle(title: string): string {
-  return removeCancelledPrefix(title.slice(0, MAX_TITLE_LENGTH)).replace(/\s+/g, ' ').trim();
+// Cal.com, Google's appointment schedules and Calendly, in that order.
+const BOOKING_PATTERNS = [
+  { pattern: /\s(?:between|entre)\s(.+?)\s(?:and|y|e|et)\s(.+)$/i, hostIndex: 1, guestIndex: 2 },
+  { pattern: /\s(?:with|con|avec)\s([^(]+)\((\S+ [^)]+)\)$/i, hostIndex: 1, guestIndex: 2 },
+  { pattern: /^((?:(?!\s(?:with|con|avec)\s).)+?)\s(?:and|y|et|&)\s([^:(]+)/i, hostIndex: 2, guestIndex: 1 },
+];
+
+function normalizeTitle(title: string): string {
+  return removeCancelledPrefix(title.slice(0, MAX_TITLE_LENGTH))
+    .replace(/['’]s(?=\s|$)/g, '')
+    .replace(/\s+/g, ' ')
+    .trim();
 }
 
 export function getNameKey(name: string): string {
   return listWords(name).join(' ');
 }
 
-/** An initial such as "A." is part of a name even when it spells a connector. */
-function isVocabulary(word: string): boolean {
-  if (/\p{N}/u.test(word)) return true;
-  return listWords(word).every(isTitleWord) && !/^\p{Lu}\.?$/u.test(word);
+/** Whether `name` is `fullName` or its leading words. */
+export function isNamePrefix(name: string, fullName: string): boolean {
+  return `${getNameKey(fullName)} `.startsWith(`${getNameKey(name)} `);
+}
+
+function hasAnyWord(text: string, words: ReadonlySet<string>): boolean {
+  return listWords(text).some((word) => words.has(word));
+}
+
+function isVocabulary(text: string): boolean {
+  if (/\p{N}/u.test(text)) return true;
+  // An initial such as "A." is part of a name even when it spells a connector.
+  if (/^\p{Lu}\.?$/u.test(text)) return false;
+  return listWords(text.replace(/^[dl]['’]/, '')).every(
+    (word) => isTitleWord(word) || EVENT_NAME_WORDS.has(word) || PERSONAL_EVENT_WORDS.has(word),
+  );
 }
 
 /** Returns the first run of words in `text` that holds no title vocabulary or symbol, if it can be a name. */
-function toName(text: string): string | null {
+function findName(text: string): string | null {
   const words = text.trim().split(' ');
-  const startIndex = words.findIndex((word) => !isVocabulary(word));
+  const startIndex = words.findIndex((word) => !isVocabulary(word) && !SURNAME_PARTICLES.has(word));
   if (startIndex === -1) return null;
   const endIndex = words.findIndex((word, index) => index > startIndex && isVocabulary(word));
   const name = words.slice(startIndex, endIndex === -1 ? undefined : endIndex).join(' ');
-  return NAME_PATTERN.test(name) && !SURNAME_PARTICLES.has(name) ? name : null;
+  return NAME_PATTERN.test(name) ? name : null;
 }
 
 function isCapitalizedName(name: string): boolean {
   return isUnspacedScript(name) || (/^\p{Lu}/u.test(name) && /(^| )\p{Lu}\S*$/u.test(name));
 }
 
-/** Reads the titles of booking tools: "{guest} and {host}" and "{event} between {host} and {guest}". */
-function findNamePair(title: string): NamePair | null {
-  const betweenMatch = BETWEEN_PATTERN.exec(title);
-  const [guestText, hostText] = betweenMatch
-    ? [betweenMatch[2], betweenMatch[1]]
-    : (AND_PATTERN.exec(title)?.slice(1) ?? []);
-  const guestName = guestText && toName(guestText);
-  const hostName = hostText && toName(hostText);
-  return guestName && hostName ? { guestName, hostName } : null;
-}
-
-/** Returns the host who appears with the most guests, provided that there are at least two. */
-export function inferTutorName(titles: string[]): string {
-  const guestsByHost = new Map<string, Set<string>>();
-  for (const title of titles) {
-    const pair = findNamePair(cleanTitle(title));
-    if (pair)
-      guestsByHost.set(
-        pair.hostName,
-        (guestsByHost.get(pair.hostName) ?? new Set<string>()).add(pair.guestName),
-      );
+/** Returns both people in the title of a booking tool, or null for any other title. */
+export function findNamePair(eventTitle: string): NamePair | null {
+  const title = normalizeTitle(eventTitle);
+  if (hasAnyWord(title, PERSONAL_EVENT_WORDS)) return null;
+  for (const { pattern, hostIndex, guestIndex } of BOOKING_PATTERNS) {
+    const match = pattern.exec(title);
+    const guestName = findName(match?.[guestIndex] ?? '');
+    const hostName = findName(match?.[hostIndex] ?? '');
+    if (guestName && hostName) return { guestName, hostName };
   }
-  const [busiestHost] = [...guestsByHost].sort(([, first], [, second]) => second.size - first.size);
-  return busiestHost && busiestHost[1].size >= 2 ? busiestHost[0] : '';
+  return null;
 }
 
 /** Lists the parts of `title` that can hold the student's name, most likely first. */
 function listNameSegments(title: string): string[] {
   const segments = title.split(SEGMENT_SEPARATOR);
-  const withSegments = segments.flatMap((segment) => WITH_PATTERN.exec(segment)?.[1] ?? []);
-  // "italki Lesson: {language} - {name}" and "{event} ({name})" end with the name.
-  // "{name}: {event} ({calendar})" and the other formats start with it.
-  const endsWithName = /^italki/i.test(title) || (title.endsWith(')') && !title.includes(':'));
-  return [...withSegments, ...(endsWithName ? segments.reverse() : segments)];
+  // "italki Lesson: {language} - {name}" can name any language.
+  if (/italki.*:.+\s-\s/i.test(title)) return segments.slice(-1);
+  // "{event} ({name})" ends with the name. "{name}: {event} ({calendar})" and the other formats start with it.
+  if (title.endsWith(')') && !title.includes(':')) segments.reverse();
+  return [
+    ...segments.flatMap((segment) => WITH_PATTERN.exec(segment)?.[1] ?? []),
+    ...segments.filter((segment) => !hasAnyWord(segment, LESSON_WORDS)),
+    ...segments.filter((segment) => hasAnyWord(segment, LESSON_WORDS)),
+  ];
+}
+
+function isLessonTitle(title: string, tutorName: string): boolean {
+  const tutorKey = getNameKey(tutorName);
+  const segments = title.split(SEGMENT_SEPARATOR);
+  const lessonSegments = segments.filter((segment) => hasAnyWord(segment, LESSON_WORDS));
+  // Only these segments are checked, because another one can hold the topic: "Lesson with Tom - cooking verbs".
+  if (lessonSegments.length > 0) {
+    return (
+      !SUBJECT_PATTERN.test(title) &&
+      !lessonSegments.some((segment) => hasAnyWord(segment, PERSONAL_EVENT_WORDS))
+    );
+  }
+  return (
+    tutorKey !== '' &&
+    segments.some((segment) => getNameKey(segment) === tutorKey) &&
+    !hasAnyWord(title, PERSONAL_EVENT_WORDS)
+  );
 }
 
 /** Returns the name of the person that `eventTitle` is with, or null. */
 export function extractTitleName(eventTitle: string, tutorName: string): TitleName | null {
-  const title = cleanTitle(eventTitle);
-  const tutorKey = getNameKey(tutorName);
-  const isTutor = (name: string): boolean =>
-    tutorKey !== '' && `${tutorKey} `.startsWith(`${getNameKey(name)} `);
-  const hasLessonWord = listWords(title).some((word) => LESSON_WORDS.has(word));
+  const pair = findNamePair(eventTitle);
+  if (pair && isNamePrefix(pair.hostName, tutorName)) return { name: pair.guestName, isLikelyLesson: true };
+  if (pair && isNamePrefix(pair.guestName, tutorName)) return { name: pair.hostName, isLikelyLesson: true };
 
-  const pair = findNamePair(title);
-  if (pair && isTutor(pair.hostName)) return { name: pair.guestName, isLikelyLesson: true };
-  if (pair && isTutor(pair.guestName)) return { name: pair.hostName, isLikelyLesson: true };
-  if (pair && isCapitalizedName(pair.guestName) && isCapitalizedName(pair.hostName)) {
-    return { name: pair.guestName, isLikelyLesson: hasLessonWord };
-  }
-
+  const title = normalizeTitle(eventTitle);
+  const isLikelyLesson = isLessonTitle(title, tutorName);
   const names = listNameSegments(title)
-    .flatMap((segment) => toName(segment) ?? [])
-    .filter((name) => getNameKey(name) !== tutorKey);
-  const name = names.find(isCapitalizedName) ?? (hasLessonWord ? names[0] : undefined);
-  return name === undefined ? null : { name, isLikelyLesson: hasLessonWord };
+    .flatMap((segment) => findName(segment) ?? [])
+    .filter((name) => getNameKey(name) !== getNameKey(tutorName));
+  const name = names.find(isCapitalizedName) ?? (isLikelyLesson ? names[0] : undefined);
+  return name === undefined ? null : { name, isLikelyLesson };
 }

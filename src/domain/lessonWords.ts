@@ -1,6 +1,6 @@
 // Every word is in English, Spanish or French, in the form that normalizeText returns.
 
-function createWordSet(...lines: string[]): ReadonlySet<string> {
+export function createWordSet(...lines: string[]): ReadonlySet<string> {
   return new Set(lines.join(' ').split(' '));
 }
 

@@ -1,6 +1,7 @@
 import { createStudentMatcher, type MatchableStudent } from './createStudentMatcher';
-import { extractTitleName, getNameKey, inferTutorName } from './extractTitleName';
+import { extractTitleName, getNameKey } from './extractTitleName';
 import { TEACHING_PLATFORMS, type TeachingPlatform } from './platform';
+import { resolveTutorName } from './resolveTutorName';
 import { listWords } from './tokenizeTitle';
 
 export interface StudentProposal {
@@ -66,7 +67,7 @@ export function proposeStudents({
   const lessonCountsByTitle = new Map<string, number>();
   for (const title of eventTitles) lessonCountsByTitle.set(title, (lessonCountsByTitle.get(title) ?? 0) + 1);
 
-  const effectiveTutorName = inferTutorName([...lessonCountsByTitle.keys()]) || tutorName;
+  const effectiveTutorName = resolveTutorName(eventTitles, tutorName);
   const matchStudent = createStudentMatcher(existingStudents, effectiveTutorName);
   const existingNameKeys = new Set(existingStudents.map(({ name }) => getNameKey(name)));
   const proposalsByNameKey = new Map<string, StudentProposal>();
