@@ -4,9 +4,9 @@ export const onboarding = {
   notNow: 'Not now',
   welcome: {
     title: 'Walk into every lesson ready',
-    briefingTitle: 'A briefing before',
+    briefingTitle: 'A briefing before each lesson',
     briefingMessage: 'The plan, homework and errors to watch.',
-    noteTitle: 'A note in seconds after',
+    noteTitle: 'A note in seconds',
     noteMessage: 'Tap or dictate. Your earnings add up by themselves.',
     privacyTitle: 'Private, always',
     privacyMessage: 'No account and no tracking. Your notes stay on your phone and in your own cloud.',

@@ -1,6 +1,5 @@
 export const settings = {
   sections: {
-    you: 'You',
     reminders: 'Reminders',
     teaching: 'Teaching',
     data: 'Your data',
@@ -9,6 +8,7 @@ export const settings = {
   unlockSubtitle: 'Buy once, or restore your purchase',
   unlockedTitle: 'Unlimited students',
   unlockedSubtitle: 'Unlocked. Thank you!',
+  aboutYou: 'About you',
   tutorName: 'Your name',
   notSet: 'Not set',
   tutorNameHint: 'As booking tools write it in your calendar, so that it isn’t taken for a student’s.',
@@ -28,7 +28,6 @@ export const settings = {
   morningSummarySubtitle: 'The day’s lessons',
   eveningSummaryTime: 'Evening summary time',
   morningSummaryTime: 'Morning summary time',
-  calendars: 'Calendars',
   trackingSince: 'Tracking lessons since {{date}}',
   errorTags: 'Error tags',
   errorTagsSubtitle: 'Add, rename or archive',

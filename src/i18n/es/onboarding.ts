@@ -6,11 +6,11 @@ export const onboarding: typeof english = {
   notNow: 'Ahora no',
   welcome: {
     title: 'Llega a cada clase con todo listo',
-    briefingTitle: 'Un repaso antes',
-    briefingMessage: 'El plan, los deberes y los errores que vigilar.',
-    noteTitle: 'Una nota en segundos después',
+    briefingTitle: 'Cada clase, preparada',
+    briefingMessage: 'El plan, los deberes y los errores a los que prestar atención.',
+    noteTitle: 'Notas en segundos',
     noteMessage: 'Toca o dicta. Tus ingresos se suman solos.',
-    privacyTitle: 'Privado, siempre',
+    privacyTitle: 'Siempre privado',
     privacyMessage: 'Sin cuenta ni rastreo. Tus notas se quedan en tu teléfono y en tu propia nube.',
     start: 'Empezar',
     restore: 'Restaurar una copia',
@@ -34,6 +34,6 @@ export const onboarding: typeof english = {
   notifications: {
     title: 'Que no se te escape ninguna nota',
     message: 'Recibe el plan justo antes de cada clase y un aviso para escribir la nota al terminar.',
-    allow: 'Activar avisos',
+    allow: 'Activar recordatorios',
   },
 };

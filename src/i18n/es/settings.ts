@@ -2,15 +2,15 @@ import type { settings as english } from '../en/settings';
 
 export const settings: typeof english = {
   sections: {
-    you: 'Tú',
-    reminders: 'Avisos',
+    reminders: 'Recordatorios',
     teaching: 'Tus clases',
     data: 'Tus datos',
   },
-  unlockTitle: 'Desbloquea estudiantes sin límite',
+  unlockTitle: 'Estudiantes sin límite',
   unlockSubtitle: 'Paga una vez o restaura tu compra',
   unlockedTitle: 'Estudiantes sin límite',
-  unlockedSubtitle: 'Desbloqueado. ¡Gracias!',
+  unlockedSubtitle: 'App desbloqueada. ¡Gracias!',
+  aboutYou: 'Sobre ti',
   tutorName: 'Tu nombre',
   notSet: 'Sin indicar',
   tutorNameHint:
@@ -26,12 +26,11 @@ export const settings: typeof english = {
   notePrompt: 'Al terminar la clase',
   notePromptSubtitle: 'Un aviso para escribir la nota',
   eveningSummary: 'Resumen de la tarde',
-  eveningSummarySubtitle: 'Las clases de mañana',
+  eveningSummarySubtitle: 'Las clases del día siguiente',
   morningSummary: 'Resumen de la mañana',
   morningSummarySubtitle: 'Las clases del día',
   eveningSummaryTime: 'Hora del resumen de la tarde',
   morningSummaryTime: 'Hora del resumen de la mañana',
-  calendars: 'Calendarios',
   trackingSince: 'Clases registradas desde el {{date}}',
   errorTags: 'Etiquetas de errores',
   errorTagsSubtitle: 'Añadir, renombrar o archivar',
@@ -48,7 +47,7 @@ export const settings: typeof english = {
     theme: 'Tema',
     colorScheme: 'Claro u oscuro',
     colorSchemes: {
-      system: 'Automático',
+      system: 'Auto',
       light: 'Claro',
       dark: 'Oscuro',
     },
@@ -63,7 +62,7 @@ export const settings: typeof english = {
     choosePhoto: 'Elegir una foto',
     changePhoto: 'Cambiar foto',
     removePhoto: 'Quitar foto',
-    photoRemoved: 'Foto quitada',
+    photoRemoved: 'Foto eliminada',
     photoFailed: 'No se ha podido usar esa foto. Prueba con otra.',
   },
   privacy: {

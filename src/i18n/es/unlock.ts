@@ -1,10 +1,10 @@
 import type { unlock as english } from '../en/unlock';
 
 export const unlock: typeof english = {
-  title: 'Sitio para todos tus estudiantes',
+  title: 'Sitio para cada estudiante',
   message: 'La versión gratuita tiene todas las funciones, con un máximo de {{limit}} estudiantes en activo.',
   unlimitedTitle: 'Estudiantes sin límite',
-  unlimitedMessage: 'Añade e importa a toda tu clase.',
+  unlimitedMessage: 'Añade e importa sin llevar la cuenta.',
   oneTimeTitle: 'Un solo pago',
   oneTimeMessage: 'Sin suscripción, sin cuenta y sin anuncios.',
   safeTitle: 'Nada se bloquea nunca',
@@ -30,5 +30,5 @@ export const unlock: typeof english = {
       message: 'Comprueba que el teléfono use la cuenta de la tienda con la que compraste.',
     },
   },
-  success: 'Desbloqueada. ¡Gracias!',
+  success: 'App desbloqueada. ¡Gracias!',
 };

@@ -6,16 +6,16 @@ export const onboarding: typeof english = {
   notNow: 'Plus tard',
   welcome: {
     title: 'Abordez chaque cours en confiance',
-    briefingTitle: 'Un rappel avant',
+    briefingTitle: 'Chaque cours préparé',
     briefingMessage: 'Le programme, les devoirs et les erreurs à surveiller.',
-    noteTitle: 'Une note en quelques secondes après',
+    noteTitle: 'Des notes en un instant',
     noteMessage: 'Touchez ou dictez. Vos revenus se calculent tout seuls.',
-    privacyTitle: 'Confidentiel, toujours',
+    privacyTitle: 'Toujours confidentiel',
     privacyMessage:
       'Sans compte ni pistage. Vos notes restent sur votre téléphone et dans votre propre cloud.',
     start: 'Commencer',
     restore: 'Restaurer une sauvegarde',
-    backupFoundTitle: 'Bon retour',
+    backupFoundTitle: 'Quel plaisir de vous revoir',
     backupFoundMessage: 'Une sauvegarde de votre carnet a été trouvée.',
   },
   calendar: {

@@ -2,15 +2,15 @@ import type { settings as english } from '../en/settings';
 
 export const settings: typeof english = {
   sections: {
-    you: 'Vous',
     reminders: 'Rappels',
     teaching: 'Vos cours',
     data: 'Vos données',
   },
-  unlockTitle: 'Débloquer les élèves en illimité',
-  unlockSubtitle: 'Achat unique ou restauration',
+  unlockTitle: 'Élèves en illimité',
+  unlockSubtitle: 'Payez une fois ou restaurez votre achat',
   unlockedTitle: 'Élèves en illimité',
-  unlockedSubtitle: 'Débloqué. Merci\u00a0!',
+  unlockedSubtitle: 'App débloquée. Merci\u00a0!',
+  aboutYou: 'À propos de vous',
   tutorName: 'Votre nom',
   notSet: 'Non renseigné',
   tutorNameHint:
@@ -31,7 +31,6 @@ export const settings: typeof english = {
   morningSummarySubtitle: 'Les cours du jour',
   eveningSummaryTime: 'Heure du résumé du soir',
   morningSummaryTime: 'Heure du résumé du matin',
-  calendars: 'Calendriers',
   trackingSince: 'Cours suivis depuis le {{date}}',
   errorTags: 'Étiquettes d’erreurs',
   errorTagsSubtitle: 'Ajouter, renommer ou archiver',

@@ -1,7 +1,7 @@
 import type { unlock as english } from '../en/unlock';
 
 export const unlock: typeof english = {
-  title: 'De la place pour tous vos élèves',
+  title: 'De la place pour chaque élève',
   message: 'La version gratuite offre toutes les fonctions, jusqu’à {{limit}} élèves en activité.',
   unlimitedTitle: 'Élèves en illimité',
   unlimitedMessage: 'Ajoutez-en et importez-en autant qu’il vous faut.',

@@ -61,7 +61,7 @@ test('undoes a restore from the toast', async () => {
   expect(await screen.findByText('Restore undone')).toBeOnTheScreen();
 });
 
-test('lands on Today after an import during onboarding', async () => {
+async function importBackupDuringOnboarding() {
   const bytes = await createBackupBytes(await createContextWithNote());
   const context = await createScreenTestContext({ scenario: 'first-run' });
   context.services.backupStore.filePicker.setSelectedFile('backup.sqlite', bytes);
@@ -69,8 +69,24 @@ test('lands on Today after an import during onboarding', async () => {
 
   await pressButton(/Import a backup/);
   await answerDialog('Restore');
+  return context;
+}
+
+test('lands on Today after an import during onboarding', async () => {
+  await importBackupDuringOnboarding();
 
   await waitFor(() => expect(navigationRef.getCurrentRoute().name).toBe('Today'));
+});
+
+test('requests the permissions that a restore during onboarding skips', async () => {
+  const context = await importBackupDuringOnboarding();
+
+  await waitFor(() =>
+    expect(context.services.permissions.state).toMatchObject({
+      calendar: 'granted',
+      notifications: 'granted',
+    }),
+  );
 });
 
 test('names the limit when an imported file is too large', async () => {

@@ -42,7 +42,7 @@ export function useExportBackup(): AsyncAction<[]> {
 
 /** Restores `backup`, or a file that the tutor picks when it is omitted. */
 export function useRestoreBackup(): AsyncAction<[backup?: Backup]> {
-  const { backups, database, services, settings, toasts } = useStores();
+  const { backups, database, permissions, services, settings, toasts } = useStores();
   const { t } = useTranslation();
   const formatters = useFormatters();
   const runWithProgress = useBackupProgress();
@@ -53,7 +53,14 @@ export function useRestoreBackup(): AsyncAction<[backup?: Backup]> {
     toasts.showSuccess(settings.translate('backups.restoreUndone'));
   }
 
+  // A restore ends onboarding before its permission steps, and a backup holds no permissions.
+  async function requestSkippedPermissions(): Promise<void> {
+    await permissions.requestPermission('calendar');
+    await permissions.requestPermission('notifications');
+  }
+
   return useAsyncAction(async (backup?: Backup) => {
+    const isDuringOnboarding = !settings.values.isOnboardingComplete;
     try {
       const source = backup ?? (await services.backupStore.pickFile());
       if (!source) return;
@@ -71,6 +78,7 @@ export function useRestoreBackup(): AsyncAction<[backup?: Backup]> {
       const message = settings.translate('backups.restored');
       if (safetyBackup) toasts.showUndo(message, () => undoRestore(safetyBackup));
       else toasts.showSuccess(message);
+      if (isDuringOnboarding) await requestSkippedPermissions().catch(console.warn);
     } catch (error) {
       toasts.showFailure(error, formatRestoreFailure(formatters, error));
     }

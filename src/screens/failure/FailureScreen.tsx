@@ -1,6 +1,7 @@
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { EmptyState } from '../../ui/EmptyState';
 import { Screen, ScreenScrollView } from '../../ui/Screen';
 
@@ -14,9 +15,10 @@ interface FailureScreenProps {
 /** Replaces the whole app. It needs neither the stores nor navigation. */
 export function FailureScreen({ title, message, onRetry, children }: FailureScreenProps): ReactElement {
   const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
   return (
     <Screen>
-      <ScreenScrollView>
+      <ScreenScrollView style={{ marginTop: insets.top }}>
         <EmptyState
           illustration="warning"
           title={title}

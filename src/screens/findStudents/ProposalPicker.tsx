@@ -1,21 +1,18 @@
 import { useNavigation } from '@react-navigation/native';
-import LockOpen from 'lucide-react-native/icons/lock-open';
 import { observer } from 'mobx-react-lite';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { createStudents } from '../../database/students';
 import { PLATFORM_PRESETS } from '../../domain/platformPresets';
-import { countAvailableStudentSlots, FREE_ACTIVE_STUDENT_LIMIT } from '../../domain/studentLimit';
+import { countAvailableStudentSlots } from '../../domain/studentLimit';
 import { useAsyncAction } from '../../stores/useAsyncAction';
 import { useStores } from '../../stores/useStores';
-import { Badge } from '../../ui/Badge';
-import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
 import { ListCardItem } from '../../ui/Card';
-import { CheckboxRow } from '../../ui/CheckboxRow';
-import { Hero } from '../../ui/Hero';
 import { Screen, ScreenList } from '../../ui/Screen';
 import type { ScreenHeaderProps } from '../../ui/ScreenHeader';
+import { ProposalListHeader } from './ProposalListHeader';
+import { ProposalRow } from './ProposalRow';
 import type { StudentProposals } from './useStudentProposals';
 
 interface ProposalPickerProps extends StudentProposals {
@@ -38,8 +35,12 @@ export const ProposalPicker = observer(function ProposalPicker(props: ProposalPi
       choicesByName.get(name) ?? (isLikelyStudent && index < availableSlotCount),
   );
 
+  const count = selectedProposals.length;
+  const needsUnlock = count > availableSlotCount;
+  const likelyStudentCount = proposals.filter(({ isLikelyStudent }) => isLikelyStudent).length;
+
   const addStudents = useAsyncAction(async () => {
-    if (selectedProposals.length > availableSlotCount) return navigation.navigate('Unlock');
+    if (needsUnlock) return navigation.navigate('Unlock');
 
     const students = selectedProposals.map(({ name, platform }) => ({
       name,
@@ -54,19 +55,18 @@ export const ProposalPicker = observer(function ProposalPicker(props: ProposalPi
     await database.write((handle) =>
       createStudents(handle, { students, isUnlocked, nowMs: services.clock.getNowMs() }),
     );
-    toasts.showSuccess(t('findStudents.added', { count: students.length }));
+    toasts.showSuccess(t('findStudents.added', { count }));
     onAdded();
   });
 
-  const count = selectedProposals.length;
-  const addLabel = count === 0 ? t('findStudents.selectNone') : t('findStudents.add', { count });
+  const addLabel = t(needsUnlock ? 'findStudents.unlockAndAdd' : 'findStudents.add', { count });
 
   return (
     <Screen
       header={header}
       footer={
         <Button
-          label={addLabel}
+          label={count === 0 ? t('findStudents.emptySelection') : addLabel}
           isDisabled={count === 0}
           isBusy={addStudents.isRunning}
           onPress={addStudents.run}
@@ -78,30 +78,11 @@ export const ProposalPicker = observer(function ProposalPicker(props: ProposalPi
         data={proposals}
         extraData={selectedProposals}
         keyExtractor={(proposal) => proposal.name}
-        ListHeaderComponent={
-          <>
-            <Hero
-              illustration="students"
-              title={t('findStudents.heading')}
-              message={t('findStudents.message')}
-            />
-            {proposals.length > availableSlotCount && (
-              <Banner
-                icon={LockOpen}
-                tone="accent"
-                title={t('findStudents.limitTitle', { limit: FREE_ACTIVE_STUDENT_LIMIT })}
-                message={t('findStudents.limitMessage')}
-                action={{ label: t('unlock.buy'), onPress: () => navigation.navigate('Unlock') }}
-              />
-            )}
-          </>
-        }
+        ListHeaderComponent={<ProposalListHeader isOverLimit={likelyStudentCount > availableSlotCount} />}
         renderItem={({ item: proposal, index }) => (
           <ListCardItem index={index} itemCount={proposals.length}>
-            <CheckboxRow
-              label={proposal.name}
-              subtitle={t('common.lessonCount', { count: proposal.lessonCount })}
-              trailing={<Badge label={t(`common.platforms.${proposal.platform}`)} />}
+            <ProposalRow
+              proposal={proposal}
               isChecked={selectedProposals.includes(proposal)}
               onChange={(isChecked) => setChoicesByName(new Map(choicesByName).set(proposal.name, isChecked))}
             />

@@ -15,14 +15,20 @@ export interface StudentProposals {
   activeStudentCount: number;
 }
 
-async function loadProposals({ calendar, clock, database, settings }: RootStore): Promise<StudentProposals> {
+/** Requires the calendar permission. */
+export async function readEventTitles({ calendar, clock }: RootStore): Promise<string[]> {
   const events = await calendar.readEvents({
     startDate: addLocalDays(clock.todayDate, -PAST_DAY_COUNT),
     endDate: addLocalDays(clock.todayDate, COMING_DAY_COUNT),
   });
+  return events.map((event) => event.title);
+}
+
+async function loadProposals(stores: RootStore): Promise<StudentProposals> {
+  const { database, settings } = stores;
   return {
     proposals: proposeStudents({
-      eventTitles: events.map((event) => event.title),
+      eventTitles: await readEventTitles(stores),
       existingStudents: await database.read(listStudentNames),
       tutorName: settings.values.tutorName,
     }),

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { TEACHING_CALENDAR_ID } from '../../../dev/fakes/FakeCalendar';
 import { listRows } from '../../../test/builders';
 import {
   createScreenTestContext,
@@ -45,6 +46,29 @@ test('continues after the calendar permission is refused', async () => {
   expect(await screen.findByText('A little about you')).toBeOnTheScreen();
 });
 
+test('numbers the steps without a gap when the calendar is skipped', async () => {
+  await startOnboarding();
+
+  await pressButton('Not now');
+  await pressButton('Continue');
+
+  expect(await screen.findByText('Step 3 of 3')).toBeOnTheScreen();
+});
+
+test('prefills the name that booking titles share', async () => {
+  const { services } = await startOnboarding();
+  const startTimeMs = services.clock.getNowMs();
+  for (const title of ['Leo and Marie Dupont', 'Ana and Marie Dupont']) {
+    const event = { id: title, title, startTimeMs, endTimeMs: startTimeMs + 3_600_000 };
+    services.calendar.addEvent({ ...event, calendarId: TEACHING_CALENDAR_ID });
+  }
+
+  await pressButton('Connect calendar');
+  await pressButton('Continue');
+
+  expect(await screen.findByDisplayValue('Marie Dupont')).toBeOnTheScreen();
+});
+
 test('stores the name with the currency of the locale', async () => {
   const { database } = await startOnboarding();
   await pressButton('Not now');
@@ -71,7 +95,7 @@ test('opens Unlock when a sixth student is ticked in the free version', async ()
   await openStudentsStep('first-run');
 
   await pressByRole('checkbox', /Noor/);
-  await pressButton('Add 6 students');
+  await pressButton('Unlock to add 6');
 
   expect(await screen.findByText('Room for every student')).toBeOnTheScreen();
 });

@@ -1,4 +1,5 @@
 import { StackActions, useNavigation, type StaticScreenProps } from '@react-navigation/native';
+import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAsyncAction } from '../../stores/useAsyncAction';
@@ -13,8 +14,12 @@ import { WelcomeStep } from './WelcomeStep';
 const STEPS = ['welcome', 'calendar', 'profile', 'students', 'notifications'] as const;
 type OnboardingStep = (typeof STEPS)[number];
 
+function listSteps(hasCalendarAccess: boolean): OnboardingStep[] {
+  return STEPS.filter((step) => step !== 'students' || hasCalendarAccess);
+}
+
 /** Each step is its own entry in the stack, so that the platform's back gesture returns to the previous one. */
-export function OnboardingScreen({
+export const OnboardingScreen = observer(function OnboardingScreen({
   route,
 }: StaticScreenProps<{ step: OnboardingStep } | undefined>): ReactElement {
   const { t } = useTranslation();
@@ -23,18 +28,22 @@ export function OnboardingScreen({
   const step = route.params?.step ?? 'welcome';
 
   const { run: openNextStep } = useAsyncAction(async () => {
-    const nextStep = STEPS.slice(STEPS.indexOf(step) + 1).find(
-      (laterStep) => laterStep !== 'students' || permissions.statuses.calendar === 'granted',
+    const nextStep = listSteps(permissions.statuses.calendar === 'granted').find(
+      (candidateStep) => STEPS.indexOf(candidateStep) > STEPS.indexOf(step),
     );
     if (!nextStep) return settings.updateSettings({ isOnboardingComplete: true });
-    if (!navigation.isFocused()) return;
     // The students step is replaced, so that going back cannot add the same students twice.
     const createAction = step === 'students' ? StackActions.replace : StackActions.push;
     navigation.dispatch(createAction('Onboarding', { step: nextStep }));
   });
 
+  // The calendar step counts the students step, since its permission is still undecided.
+  const countedSteps = listSteps(step === 'calendar' || permissions.statuses.calendar === 'granted');
   const header = {
-    subtitle: t('onboarding.progress', { stepNumber: STEPS.indexOf(step), stepCount: STEPS.length - 1 }),
+    subtitle: t('onboarding.progress', {
+      stepNumber: countedSteps.indexOf(step),
+      stepCount: countedSteps.length - 1,
+    }),
   };
   const stepProps = { header, onNext: openNextStep };
 
@@ -61,4 +70,4 @@ export function OnboardingScreen({
     case 'notifications':
       return <PermissionStep {...stepProps} permissionName="notifications" shouldContinueWhenGranted />;
   }
-}
+});

@@ -13,7 +13,7 @@ import { SectionHeading } from '../../ui/SectionHeading';
 import { SegmentedControl } from '../../ui/SegmentedControl';
 import { Row } from '../../ui/Stack';
 import { radius } from '../../ui/theme/tokens';
-import { ThemeTile } from './ThemeTile';
+import { ThemeTile, ThemeTileSpacer } from './ThemeTile';
 import { useUpdateSettings } from './useUpdateSettings';
 
 const CoverPhotoButtons = observer(function CoverPhotoButtons(): ReactElement {
@@ -80,6 +80,7 @@ export const AppearanceScreen = observer(function AppearanceScreen(): ReactEleme
               onPress={() => updateSettings({ themeName })}
             />
           ))}
+          <ThemeTileSpacer />
         </Row>
         <SectionHeading title={t('settings.appearance.coverPhoto')} />
         <View style={styles.cover}>

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
-import FileDown from 'lucide-react-native/icons/file-down';
-import FileUp from 'lucide-react-native/icons/file-up';
+import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
+import Share from 'lucide-react-native/icons/share';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -23,13 +23,13 @@ export function DataSettings(): ReactElement {
         onPress={() => navigation.navigate('Backups')}
       />
       <SettingRow
-        icon={FileUp}
+        icon={Share}
         title={t('settings.exportNotes')}
         subtitle={t('settings.exportNotesSubtitle')}
         onPress={exportNotes.run}
       />
       <SettingRow
-        icon={FileDown}
+        icon={FileSpreadsheet}
         title={t('settings.importStudents')}
         subtitle={t('settings.importStudentsSubtitle')}
         onPress={() => navigation.navigate('StudentImport')}

@@ -24,7 +24,7 @@ export const TeachingSettings = observer(function TeachingSettings(): ReactEleme
     <ListCard>
       <SettingRow
         icon={CalendarDays}
-        title={t('settings.calendars')}
+        title={t('calendar.settingsTitle')}
         subtitle={t('settings.trackingSince', { date: formatDate(values.trackingStartDate, 'dayMonthYear') })}
         onPress={() => navigation.navigate('CalendarSettings')}
       />

@@ -37,7 +37,7 @@ function TutorNameSheet({
 
   return (
     <Sheet
-      title={t('settings.sections.you')}
+      title={t('settings.aboutYou')}
       onClose={onClose}
       renderFooter={(closeSheet) => (
         <Button label={t('common.save')} onPress={() => saveName(closeSheet)} shouldFill />

@@ -27,9 +27,14 @@ const NOTICE_ICONS = {
   nothingToRestore: SearchX,
 };
 
-function PurchaseNotice({ status }: { status: PurchaseStatus }): ReactElement | null {
+type NoticeStatus = keyof typeof NOTICE_ICONS;
+
+function isNoticeStatus(status: PurchaseStatus): status is NoticeStatus {
+  return status in NOTICE_ICONS;
+}
+
+function PurchaseNotice({ status }: { status: NoticeStatus }): ReactElement {
   const { t } = useTranslation();
-  if (status === 'idle' || status === 'purchasing' || status === 'restoring') return null;
   return (
     <Column role="alert">
       <Banner
@@ -75,6 +80,7 @@ export const UnlockScreen = observer(function UnlockScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { purchase, toasts } = useStores();
+  const noticeStatus = isNoticeStatus(purchase.status) ? purchase.status : null;
 
   useEffect(() => void purchase.loadPrice(), [purchase]);
   useEffect(
@@ -91,8 +97,9 @@ export const UnlockScreen = observer(function UnlockScreen(): ReactElement {
 
   return (
     <Screen header={{ navigationButton: 'close' }} footer={<PurchaseButtons />}>
-      <ScreenScrollView>
-        <PurchaseNotice status={purchase.status} />
+      {/* A new key resets the scroll offset, so that the notice is visible. */}
+      <ScreenScrollView key={noticeStatus}>
+        {noticeStatus && <PurchaseNotice status={noticeStatus} />}
         <Hero
           illustration="key"
           title={t('unlock.title')}
