@@ -8,6 +8,7 @@ import { deleteLessons } from './appLessons';
 import { selectSyncLessons } from './calendarSyncRows';
 import type { DatabaseHandle } from './Database';
 import { insertRows } from './insertRows';
+import { createLessonSnapshot, restoreLessonSnapshot, type LessonSnapshot } from './lessonSnapshots';
 import { assignPackageCredits, releasePackageCredits } from './packageCredits';
 import { eventRules, unmatchedEvents } from './schema/calendar';
 import { lessons } from './schema/lessons';
@@ -36,7 +37,7 @@ export interface LinkOptions {
 export interface SavedChoice {
   ruleId: string;
   replacedRules: StoredRule[];
-  previousLesson: LinkTarget['lesson'];
+  previousLesson: { id: string; studentId: string; snapshot: LessonSnapshot } | null;
 }
 
 export interface RuleListItem extends Pick<StoredRule, 'id' | 'scope' | 'title' | 'startTimeMs'> {
@@ -87,7 +88,7 @@ export async function findLinkOptions(
   return { target, activeStudents, sameSlotStudentIds: sameSlotLessons.map((lesson) => lesson.studentId) };
 }
 
-/** The note and homework go with the lesson, and its package credit is taken from the new student. */
+/** The note and homework go with the lesson, and its package credit returns to the previous student. */
 async function transferLesson(
   handle: DatabaseHandle,
   { lessonId, studentId, nowMs }: { lessonId: string; studentId: string; nowMs: number },
@@ -95,7 +96,6 @@ async function transferLesson(
   await releasePackageCredits(handle, { lessonIds: [lessonId], nowMs });
   await handle.update(lessons).set({ studentId }).where(eq(lessons.id, lessonId));
   await handle.update(homework).set({ studentId }).where(eq(homework.lessonId, lessonId));
-  await assignPackageCredits(handle, { lessonIds: [lessonId], nowMs });
 }
 
 /**
@@ -137,12 +137,18 @@ export async function saveEventChoice(
     .get();
 
   const { lesson } = target;
-  const isLessonChanged = lesson !== null && lesson.studentId !== studentId;
-  if (isLessonChanged && studentId !== null)
+  if (lesson === null || lesson.studentId === studentId)
+    return { ruleId: rule.id, replacedRules, previousLesson: null };
+
+  const lessonIds = [lesson.id];
+  const snapshot = await createLessonSnapshot(handle, { lessonIds });
+  if (studentId !== null) {
     await transferLesson(handle, { lessonId: lesson.id, studentId, nowMs });
-  else if (isLessonChanged && lesson.hasRecords)
-    await deleteLessons(handle, { lessonIds: [lesson.id], nowMs });
-  return { ruleId: rule.id, replacedRules, previousLesson: isLessonChanged ? lesson : null };
+    await assignPackageCredits(handle, { lessonIds, nowMs });
+  } else if (lesson.hasRecords) {
+    await deleteLessons(handle, { lessonIds, nowMs });
+  }
+  return { ruleId: rule.id, replacedRules, previousLesson: { ...lesson, snapshot } };
 }
 
 /** Resolves to the deleted rows, for `restoreEventRules`. */
@@ -163,8 +169,10 @@ export async function undoEventChoice(
 ): Promise<void> {
   await deleteEventRule(handle, { ruleId });
   await restoreEventRules(handle, { rules: replacedRules });
-  if (previousLesson)
-    await transferLesson(handle, { lessonId: previousLesson.id, studentId: previousLesson.studentId, nowMs });
+  if (!previousLesson) return;
+  const { id: lessonId, studentId, snapshot } = previousLesson;
+  await transferLesson(handle, { lessonId, studentId, nowMs });
+  await restoreLessonSnapshot(handle, { snapshot, nowMs });
 }
 
 /** Newest first. */

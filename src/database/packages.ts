@@ -2,7 +2,7 @@ import { asc, eq } from 'drizzle-orm';
 import { consumeCredit, countRemainingCredits, type PackageUsage } from '../domain/packageCredit';
 import type { DatabaseHandle } from './Database';
 import { listPackageUsages, refreshRenewalReminder } from './packageBalances';
-import { assignPackageCredits, releasePackageCredits, storeCreditAllocation } from './packageCredits';
+import { assignPackageCredits, storeCreditAllocation } from './packageCredits';
 import { lessons } from './schema/lessons';
 import { packages, type LessonPackage } from './schema/money';
 import { students } from './schema/students';
@@ -112,7 +112,11 @@ export async function deletePackage(
   { studentId, packageId, nowMs }: { studentId: string; packageId: string; nowMs: number },
 ): Promise<void> {
   const lessonIds = await listLinkedLessonIds(handle, packageId);
-  await releasePackageCredits(handle, { lessonIds, nowMs });
+  // Not releasePackageCredits, whose briefly returned credit would clear the renewal reminder and so repeat it.
+  await handle
+    .update(lessons)
+    .set({ packageId: null, packageShareMinorUnits: null })
+    .where(eq(lessons.packageId, packageId));
   await handle.delete(packages).where(eq(packages.id, packageId));
   await assignPackageCredits(handle, { lessonIds, nowMs });
   await refreshRenewalReminder(handle, { studentId, nowMs });

@@ -1,0 +1,57 @@
+import { findLinkTarget, saveEventChoice, undoEventChoice } from '../../src/database/eventRules';
+import { deletePackage } from '../../src/database/packages';
+import { DAY_MS } from '../../src/domain/localDate';
+import { insertStudent } from '../builders';
+import { createMoneyContext, NOW_MS } from '../createMoneyContext';
+
+// The shortest forms of sequences that model.test.ts reaches only in a long run.
+
+describe('undoing a change of student', () => {
+  async function createHeldLesson() {
+    const context = await createMoneyContext();
+    const lessonId = await context.addLesson('2027-01-05T10:00', {
+      status: 'held',
+      source: 'calendar',
+      calendarEventId: 'event',
+    });
+
+    async function changeStudentAndUndo() {
+      const { id: studentId } = await insertStudent(context.database, { name: 'Tom' });
+      const target = await context.read(findLinkTarget, { lessonId });
+      const savedChoice = await context.write(saveEventChoice, { target, scope: 'occurrence', studentId });
+      await context.write(undoEventChoice, savedChoice);
+    }
+    return { ...context, changeStudentAndUndo };
+  }
+
+  test('returns a covered lesson to the package that was bought after it', async () => {
+    const context = await createHeldLesson();
+    const packageId = await context.buyPackage({ purchaseDate: '2027-01-12' }, { shouldCoverUnpaid: true });
+
+    await context.changeStudentAndUndo();
+
+    expect(await context.listLessons()).toMatchObject([{ packageId, packageShareMinorUnits: 2500 }]);
+  });
+
+  test('takes no credit for a lesson that used none', async () => {
+    const context = await createHeldLesson();
+    await context.buyPackage();
+
+    await context.changeStudentAndUndo();
+
+    expect(await context.getCreditCount()).toBe(10);
+  });
+});
+
+test('deleting a used-up package does not repeat a renewal reminder', async () => {
+  const context = await createMoneyContext();
+  const packageId = await context.buyPackage({ lessonCount: 2 });
+  await context.buyPackage({ lessonCount: 1 });
+  await context.holdLesson('2027-01-04T10:00');
+  await context.holdLesson('2027-01-05T10:00');
+  const expectedTimeMs = await context.getReminderTime();
+
+  await context.write(deletePackage, { packageId, nowMs: NOW_MS + 3 * DAY_MS });
+
+  expect(await context.getReminderTime()).toBe(expectedTimeMs);
+});
