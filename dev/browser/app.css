@@ -51,6 +51,7 @@ div:has(> input[role='switch']) {
   & > div:nth-child(2) {
     width: 27px !important;
     height: 27px !important;
+    margin-top: 2px;
     margin-left: 2px !important;
     background-color: #fff !important;
   }

@@ -29,7 +29,7 @@ export const today = {
   tomorrowLessons_one: '{{count}} lesson at {{time}}',
   tomorrowLessons_other: '{{count}} lessons from {{time}}',
   emptyTitle: 'No lessons today',
-  emptyMessage: 'Lessons in your calendar show up here.',
+  emptyMessage: 'The day’s lessons show up here.',
   nextUp: 'Next up: {{name}}, {{day}} at\u00a0{{time}}',
   tomorrow: 'tomorrow',
   noStudentsTitle: 'Start with your students',

@@ -31,7 +31,7 @@ export const today: typeof english = {
   tomorrowLessons_one: '{{count}} clase a {{time, withArticle}}',
   tomorrowLessons_other: '{{count}} clases a partir de {{time, withArticle}}',
   emptyTitle: 'Hoy no hay clases',
-  emptyMessage: 'Las clases de tu calendario aparecen aquí.',
+  emptyMessage: 'Las clases del día aparecen aquí.',
   nextUp: 'Próxima clase: {{name}}, {{day}} a\u00a0{{time, withArticle}}',
   tomorrow: 'mañana',
   noStudentsTitle: 'Empieza por tus estudiantes',

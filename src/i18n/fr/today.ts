@@ -31,7 +31,7 @@ export const today: typeof english = {
   tomorrowLessons_one: '{{count}} cours à {{time}}',
   tomorrowLessons_other: '{{count}} cours à partir de {{time}}',
   emptyTitle: 'Pas de cours aujourd’hui',
-  emptyMessage: 'Les cours de votre calendrier s’affichent ici.',
+  emptyMessage: 'Les cours de la journée s’affichent ici.',
   nextUp: 'Prochain cours\u00a0: {{name}}, {{day}} à\u00a0{{time}}',
   tomorrow: 'demain',
   noStudentsTitle: 'Commencez par vos élèves',

@@ -15,7 +15,7 @@ import { FrequencyBar } from '../../ui/FrequencyBar';
 import { Column } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 import { NOTE_FIELD_ICONS } from '../note/noteFieldIcons';
-import { HomeworkRow } from './HomeworkRow';
+import { HomeworkChecklist } from './HomeworkChecklist';
 
 interface CardProps {
   briefing: Briefing;
@@ -47,11 +47,7 @@ function PendingHomework({ briefing }: CardProps): ReactElement {
   const { pendingHomework, pendingHomeworkCount, lesson } = briefing;
   const omittedCount = pendingHomeworkCount - pendingHomework.length;
   return (
-    <Column>
-      <FieldLabel label={t('common.noteFields.homeworkText')} icon={NOTE_FIELD_ICONS.homeworkText} />
-      {pendingHomework.map((item) => (
-        <HomeworkRow key={item.lessonId} item={item} />
-      ))}
+    <HomeworkChecklist label={t('common.noteFields.homeworkText')} items={pendingHomework}>
       {omittedCount > 0 && (
         <Button
           label={t('briefing.olderHomework', { count: omittedCount })}
@@ -62,7 +58,7 @@ function PendingHomework({ briefing }: CardProps): ReactElement {
           }
         />
       )}
-    </Column>
+    </HomeworkChecklist>
   );
 }
 

@@ -1,5 +1,5 @@
-import type { ReactElement, ReactNode } from 'react';
 import { useNavigation } from '@react-navigation/native';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { LiveQuery } from '../../stores/useLiveQuery';
 import { EmptyState } from '../../ui/EmptyState';

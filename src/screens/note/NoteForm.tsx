@@ -6,15 +6,13 @@ import type { NoteEditorData } from '../../database/lessonViews';
 import { mergeNoteContent } from '../../domain/noteContent';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
-import { FieldLabel } from '../../ui/FieldLabel';
 import { Screen, ScreenScrollView } from '../../ui/Screen';
-import { Column } from '../../ui/Stack';
-import { HomeworkRow } from '../briefing/HomeworkRow';
+import { HomeworkChecklist } from '../briefing/HomeworkChecklist';
 import { DictateButton } from './dictation/DictateButton';
-import { DraftNotice, NoteHeader } from './DraftStatus';
+import { DraftNotice } from './DraftNotice';
 import { ChargedSwitchLayout, StatusControl } from './LessonStatusFields';
-import { NOTE_FIELD_ICONS } from './noteFieldIcons';
 import { NoteFieldsCard } from './NoteFieldsCard';
+import { NoteHeader } from './NoteHeader';
 import { useNoteForm } from './useNoteForm';
 import { useSaveNote } from './useSaveNote';
 
@@ -58,12 +56,7 @@ export const NoteForm = observer(function NoteForm({ data }: { data: NoteEditorD
         </ChargedSwitchLayout>
         {pendingHomework.length > 0 && (
           <Card>
-            <Column>
-              <FieldLabel label={t('note.earlierHomework')} icon={NOTE_FIELD_ICONS.homeworkText} />
-              {pendingHomework.map((item) => (
-                <HomeworkRow key={item.lessonId} item={item} />
-              ))}
-            </Column>
+            <HomeworkChecklist label={t('note.earlierHomework')} items={pendingHomework} />
           </Card>
         )}
         {!hasInitialDraft && draftNotice}

@@ -11,7 +11,6 @@ import { useStores } from '../../../stores/useStores';
 import { Banner } from '../../../ui/Banner';
 import { Button } from '../../../ui/Button';
 import { Sheet, type CloseSheet } from '../../../ui/Sheet';
-import { Text } from '../../../ui/Text';
 import { DictationReview } from './DictationReview';
 import { LiveTranscript } from './LiveTranscript';
 import { useDictation } from './useDictation';
@@ -36,7 +35,6 @@ export const DictationSheet = observer(function DictationSheet(props: DictationS
   const { session } = dictation;
   // Sheet calls the render functions outside this observer, so the observables are read here.
   const { isListening, text } = session;
-  const toast = toasts.currentToast;
 
   const permissionAction = useAsyncAction(() => permissions.requestOrOpenSettings('microphone'));
   const reviewAction = useAsyncAction(async () => {
@@ -110,17 +108,7 @@ export const DictationSheet = observer(function DictationSheet(props: DictationS
       onClose={handleClose}
       renderFooter={renderFooter}
     >
-      {() => (
-        <>
-          {/* The sheet covers the toast. */}
-          {toast?.kind === 'error' && (
-            <Text variant="secondary" color="danger">
-              {toast.message}
-            </Text>
-          )}
-          {renderContent()}
-        </>
-      )}
+      {renderContent}
     </Sheet>
   );
 });
