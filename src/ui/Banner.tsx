@@ -8,6 +8,9 @@ import { Column, Row } from './Stack';
 import { Text } from './Text';
 import type { Tone } from './theme/themes';
 import { spacing } from './theme/tokens';
+import { useIsNarrowerThan } from './useIsNarrowerThan';
+
+const MIN_WIDTH_WITH_ICON = 260;
 
 interface BannerProps {
   icon: LucideIcon;
@@ -26,10 +29,11 @@ export function Banner({
   tone = 'warning',
   isRaised,
 }: BannerProps): ReactElement {
+  const hasIcon = !useIsNarrowerThan(MIN_WIDTH_WITH_ICON);
   return (
     <Card variant={isRaised ? 'raised' : 'flat'}>
       <Row gap="md" style={styles.row}>
-        <IconTile icon={icon} tone={tone} />
+        {hasIcon && <IconTile icon={icon} tone={tone} />}
         <Column shouldFill>
           <Text variant="bodyStrong">{title}</Text>
           <Text variant="secondary" color="textSecondary">

@@ -1,7 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
-import { Icon } from './Icon';
+import { InlineIcon } from './Icon';
 import { Text } from './Text';
 import type { ColorName } from './theme/themes';
 import { MIN_TOUCH_SIZE, radius, spacing } from './theme/tokens';
@@ -50,7 +50,7 @@ export function Button(props: ButtonProps): ReactElement {
       ]}
     >
       {isBusy && <ActivityIndicator aria-hidden size="small" color={colors[foreground]} />}
-      {icon && !isBusy && <Icon icon={icon} size={size === 'small' ? 16 : 18} color={foreground} />}
+      {icon && !isBusy && <InlineIcon icon={icon} size={size === 'small' ? 16 : 18} color={foreground} />}
       <Text
         variant={size === 'small' ? 'secondaryStrong' : 'bodyStrong'}
         color={foreground}

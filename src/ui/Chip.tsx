@@ -2,7 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import Check from 'lucide-react-native/icons/check';
 import type { ReactElement } from 'react';
 import { useServices } from '../stores/useStores';
-import { Icon } from './Icon';
+import { InlineIcon } from './Icon';
 import { SelectionFill } from './SelectionFill';
 import { Text } from './Text';
 import { radius, spacing } from './theme/tokens';
@@ -51,7 +51,7 @@ export function Chip({
       style={[styles.chip, styles[variant]]}
     >
       <SelectionFill isSelected={isSelected} />
-      {visibleIcon && <Icon icon={visibleIcon} size={15} color={color} />}
+      {visibleIcon && <InlineIcon icon={visibleIcon} size={15} color={color} />}
       <Text variant="secondary" color={color} style={styles.label}>
         {label}
       </Text>

@@ -1,7 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { Icon } from './Icon';
+import { InlineIcon } from './Icon';
 import { Row } from './Stack';
 import { Text } from './Text';
 import type { ColorName } from './theme/themes';
@@ -16,7 +16,7 @@ interface FieldLabelProps {
 export function FieldLabel({ label, icon, color = 'textSecondary' }: FieldLabelProps): ReactElement {
   return (
     <Row style={styles.row}>
-      {icon && <Icon icon={icon} size={15} color={color} />}
+      {icon && <InlineIcon icon={icon} size={15} color={color} />}
       <Text variant="label" color={color} style={styles.label}>
         {label}
       </Text>

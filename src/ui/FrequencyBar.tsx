@@ -3,6 +3,8 @@ import { StyleSheet, View } from 'react-native';
 import { ProgressBar } from './ProgressBar';
 import { Row } from './Stack';
 import { Text } from './Text';
+import { spacing } from './theme/tokens';
+import { useIsCompactLayout } from './useIsCompactLayout';
 
 interface FrequencyBarProps {
   label: string;
@@ -12,20 +14,28 @@ interface FrequencyBarProps {
 
 /** One line of an error chart. The label and the count are its text equivalent. */
 export function FrequencyBar({ label, count, maxCount }: FrequencyBarProps): ReactElement {
+  const isCompact = useIsCompactLayout();
+  const bar = (
+    <View aria-hidden style={isCompact ? styles.fullWidth : styles.column}>
+      <ProgressBar label={label} fraction={count / maxCount} color="danger" />
+    </View>
+  );
+
   return (
-    <Row accessible gap="md">
+    <Row accessible gap="md" shouldWrap style={styles.row}>
       <Text style={styles.column}>{label}</Text>
-      <View aria-hidden style={styles.column}>
-        <ProgressBar label={label} fraction={count / maxCount} color="danger" />
-      </View>
+      {!isCompact && bar}
       <Text variant="secondary" color="textSecondary" isTabular style={styles.count}>
         {count}
       </Text>
+      {isCompact && bar}
     </Row>
   );
 }
 
 const styles = StyleSheet.create({
+  row: { rowGap: spacing.xs },
   column: { flex: 1 },
+  fullWidth: { width: '100%' },
   count: { minWidth: 16, textAlign: 'right' },
 });

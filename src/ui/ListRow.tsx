@@ -6,6 +6,7 @@ import { Column, Row } from './Stack';
 import { Text } from './Text';
 import { spacing } from './theme/tokens';
 import { Touchable } from './Touchable';
+import { useIsCompactLayout } from './useIsCompactLayout';
 
 interface ListRowProps {
   title: string;
@@ -23,11 +24,12 @@ interface ListRowProps {
 
 export function ListRow(props: ListRowProps): ReactElement {
   const { title, subtitle, subtitleLineCount, leading, trailing, actions, hasChevron, onPress } = props;
+  const titleLineCount = useIsCompactLayout() ? 4 : 2;
   const content = (
     <>
       {leading}
       <Column shouldFill>
-        <Text variant="bodyStrong" numberOfLines={2}>
+        <Text variant="bodyStrong" numberOfLines={titleLineCount}>
           {title}
         </Text>
         {!!subtitle && (

@@ -97,6 +97,7 @@ const useStyles = createStylesHook(({ colors, isDark }) => ({
     minWidth: 44,
     justifyContent: 'center',
     paddingHorizontal: spacing.md,
+    paddingVertical: spacing.xs,
     borderRadius: radius.full,
   },
   narrowSegment: { paddingHorizontal: spacing.xs },

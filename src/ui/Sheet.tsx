@@ -79,7 +79,7 @@ export function Sheet({ title, subtitle, onClose, children, renderFooter }: Shee
                 {title}
               </Text>
               {!!subtitle && (
-                <Text variant="secondary" color="textSecondary">
+                <Text variant="secondary" color="textSecondary" maxFontSizeMultiplier={1.4}>
                   {subtitle}
                 </Text>
               )}

@@ -23,13 +23,13 @@ captureScreens('today with a failed database', {}, async (context) => {
     context;
   await page.getByText('Trial – Noor').waitFor();
   await captureLoadError('today-load-error', () => setClock(page, '2027-01-12T10:19'));
+  await captureLoadError('schedule-load-error', () => openDrawerScreen('Schedule'));
+  await openDrawerScreen('Today');
   await pressButton(t('schedule.markHeld', { name: '' }));
   await captureScreen('today-undo');
   await setDatabaseFailure(true);
   await pressButton(t('common.undo'));
   await captureScreen('today-action-failed');
-  await setDatabaseFailure(false);
-  await captureLoadError('schedule-load-error', () => openDrawerScreen('Schedule'));
 });
 
 captureScreens('today with a timer', {}, async ({ page, t, captureScreen, pressButton, openRoute }) => {

@@ -20,9 +20,10 @@ export const briefing = {
   errorsToWatch_one: 'Errors to watch · last lesson',
   errorsToWatch_other: 'Errors to watch · last {{count}} lessons',
   firstLessonTitle: 'Your first lesson together',
-  noNotesTitle: 'No notes yet',
+  noNotesTitle: 'No earlier notes',
   noNotesMessage:
     'Write a note afterwards, and the plan, homework and errors will be waiting here next time.',
+  onlyNoteMessage: 'The note from this lesson will appear in the next briefing.',
   startTimer: 'Start timer',
   openTimer: 'Open timer',
   writeNote: 'Write note',

@@ -22,9 +22,10 @@ export const briefing: typeof english = {
   errorsToWatch_one: 'Errores a vigilar · última clase',
   errorsToWatch_other: 'Errores a vigilar · últimas {{count}} clases',
   firstLessonTitle: 'Primera clase',
-  noNotesTitle: 'Aún no hay notas',
+  noNotesTitle: 'No hay notas anteriores',
   noNotesMessage:
     'Escribe una nota al terminar y la próxima vez tendrás aquí el plan, los deberes y los errores.',
+  onlyNoteMessage: 'La nota de esta clase aparecerá en la preparación de la siguiente.',
   startTimer: 'Temporizador',
   openTimer: 'Ver temporizador',
   writeNote: 'Escribir nota',

@@ -5,7 +5,7 @@ export const errorTags: typeof english = {
   introduction: 'Tócalas en una nota o durante la clase para ver qué errores se repiten.',
   newTag: 'Nueva etiqueta',
   label: 'Nombre',
-  labelPlaceholder: 'Por ejemplo, Ser y estar',
+  labelPlaceholder: 'P. ej., Ser y estar',
   labelErrors: {
     empty: 'Ponle un nombre a la etiqueta.',
     tooLong: 'Usa {{limit}} caracteres como máximo.',

@@ -22,9 +22,10 @@ export const briefing: typeof english = {
   errorsToWatch_one: 'Erreurs à surveiller · dernier cours',
   errorsToWatch_other: 'Erreurs à surveiller · {{count}} derniers cours',
   firstLessonTitle: 'Votre premier cours ensemble',
-  noNotesTitle: 'Pas encore de notes',
+  noNotesTitle: 'Aucune note précédente',
   noNotesMessage:
     'Écrivez une note à la fin\u00a0: la prochaine fois, le programme, les devoirs et les erreurs vous attendront ici.',
+  onlyNoteMessage: 'La note de ce cours figurera dans la préparation du suivant.',
   startTimer: 'Minuteur',
   openTimer: 'Voir le minuteur',
   writeNote: 'Écrire',

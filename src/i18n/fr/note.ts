@@ -26,6 +26,6 @@ export const note: typeof english = {
   nextNote: 'Note suivante',
   unsavedTitle: 'Modifications non enregistrées',
   unsavedChanges: 'Elles ne sont pas encore dans la note enregistrée.',
-  discardChanges: 'Abandonner les modifications',
+  discardChanges: 'Abandonner',
   changesDiscarded: 'Retour à la note enregistrée',
 };

@@ -9,7 +9,7 @@ export const notifications: typeof english = {
   },
   markHeld: 'Marquer comme donné',
   reminderTitle: '{{name}} à {{time}}',
-  reminderPlan: 'Programme\u00a0: {{plan}}',
+  reminderPlan: 'Prévu\u00a0: {{plan}}',
   reminderError: 'À surveiller\u00a0: {{error}}',
   reminderFallback: 'Touchez pour voir la préparation.',
   promptTitle: 'Comment s’est passé le cours avec {{name}}\u00a0?',

@@ -9,7 +9,7 @@ export const schedule: typeof english = {
   dailySummaryHint: 'La préparation, à imprimer ou à partager',
   emptyTitle: 'Aucun cours',
   emptyMessage: 'Rien n’est prévu ce jour-là.',
-  plan: 'Programme\u00a0: {{plan}}',
+  plan: 'Prévu\u00a0: {{plan}}',
   creditLeft_one: '{{count}} restant',
   creditLeft_other: '{{count}} restants',
   inProgress: 'En cours',

@@ -6,7 +6,7 @@ export const timer: typeof english = {
   paused: 'En pause',
   ofDuration: 'sur {{duration}}',
   overtime: 'de dépassement',
-  tagPrompt: 'Vous entendez une erreur\u00a0? Cochez-la',
+  tagPrompt: 'Une erreur\u00a0? Cochez-la',
   pause: 'Pause',
   resume: 'Reprendre',
   endLesson: 'Terminer',

@@ -132,7 +132,7 @@ export function NoNotesState({ briefing }: CardProps): ReactElement {
     <EmptyState
       illustration="notebook"
       title={briefing.lessonNumber === 1 ? t('briefing.firstLessonTitle') : t('briefing.noNotesTitle')}
-      message={t('briefing.noNotesMessage')}
+      message={briefing.hasSavedNote ? t('briefing.onlyNoteMessage') : t('briefing.noNotesMessage')}
     />
   );
 }

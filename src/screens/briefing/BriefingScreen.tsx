@@ -88,7 +88,7 @@ export const BriefingScreen = observer(function BriefingScreen({
 
   return (
     <LessonQueryScreen query={query} header={{ title: t('briefing.title') }}>
-      {(briefing) => <BriefingContent briefing={briefing} />}
+      {(briefing) => <BriefingContent key={briefing.lesson.id} briefing={briefing} />}
     </LessonQueryScreen>
   );
 });

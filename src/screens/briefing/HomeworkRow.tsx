@@ -5,6 +5,7 @@ import { useAsyncAction } from '../../stores/useAsyncAction';
 import { useStores } from '../../stores/useStores';
 import { Badge } from '../../ui/Badge';
 import { CheckboxRow } from '../../ui/CheckboxRow';
+import { useIsCompactLayout } from '../../ui/useIsCompactLayout';
 
 interface HomeworkRowProps {
   item: HomeworkItem;
@@ -17,6 +18,8 @@ interface HomeworkRowProps {
 export function HomeworkRow({ item, subtitle, isBadgeHidden }: HomeworkRowProps): ReactElement {
   const { t } = useTranslation();
   const { database, services, toasts } = useStores();
+  const isCompact = useIsCompactLayout();
+  const stateLabel = item.state === 'toReview' && !isBadgeHidden ? t('briefing.toReview') : undefined;
 
   function writeIsDone(isDone: boolean): Promise<void> {
     const nowMs = services.clock.getNowMs();
@@ -32,12 +35,10 @@ export function HomeworkRow({ item, subtitle, isBadgeHidden }: HomeworkRowProps)
   return (
     <CheckboxRow
       label={item.text}
-      subtitle={subtitle}
+      subtitle={isCompact ? [stateLabel, subtitle].filter(Boolean).join(' · ') : subtitle}
       isChecked={item.state === 'done'}
       onChange={toggleAction.run}
-      trailing={
-        item.state === 'toReview' && !isBadgeHidden && <Badge label={t('briefing.toReview')} tone="warning" />
-      }
+      trailing={!isCompact && stateLabel && <Badge label={stateLabel} tone="warning" />}
     />
   );
 }

@@ -10,6 +10,9 @@ import { ScreenHeader } from '../../ui/ScreenHeader';
 import { useIsCompactLayout } from '../../ui/useIsCompactLayout';
 import { useLessonTimeText } from '../briefing/useLessonTimeText';
 
+/** A longer subtitle would wrap, and move the form while the tutor types. */
+const MAX_SUBTITLE_LENGTH = 36;
+
 interface NoteHeaderProps {
   lesson: LessonSummary;
   autosaver: DraftAutosaver;
@@ -25,11 +28,19 @@ export const NoteHeader = observer(function NoteHeader({
   const timeText = useLessonTimeText(lesson);
   const { status } = autosaver;
   const isCompact = useIsCompactLayout();
+
+  function formatSubtitle(): string {
+    if (status === 'none') return timeText;
+    const statusText = t(`note.draftStatus.${status}`);
+    const fullText = `${timeText} · ${statusText}`;
+    return isCompact || fullText.length > MAX_SUBTITLE_LENGTH ? statusText : fullText;
+  }
+
   return (
     <ScreenHeader
       navigationButton="close"
       title={lesson.studentName}
-      subtitle={status === 'none' ? timeText : `${timeText} · ${t(`note.draftStatus.${status}`)}`}
+      subtitle={formatSubtitle()}
       actions={
         isCompact ? (
           <IconButton icon={Check} label={t('common.save')} variant="primary" onPress={onSave} />

@@ -6,11 +6,13 @@ import { isChargedByDefault } from '../../domain/lessonCharge';
 import type { Translate } from '../../i18n/translator';
 import { Badge } from '../../ui/Badge';
 import { ListRow } from '../../ui/ListRow';
+import { useIsCompactLayout } from '../../ui/useIsCompactLayout';
+import { describeLowCredit } from './describeLowCredit';
 import { LessonRowActions, type LessonRowActionsProps } from './LessonRowActions';
 import { RowLeading } from './RowLeading';
 import { WrappingRow } from './WrappingRow';
 
-const MIN_CONTENT_WIDTH = 200;
+const MIN_CONTENT_WIDTH = 190;
 
 interface LessonRowProps {
   lesson: AgendaLesson;
@@ -33,26 +35,22 @@ function describeLesson(t: Translate, lesson: AgendaLesson, nowMs: number): stri
   return `${statusText} · ${t(lesson.isCharged ? 'common.charged' : 'common.notCharged')}`;
 }
 
-export function LowCreditBadge({
-  lesson: { lowCreditCount },
-}: {
-  lesson: AgendaLesson;
-}): ReactElement | null {
-  const { t } = useTranslation();
-  if (lowCreditCount === undefined) return null;
-  return <Badge label={t('schedule.creditLeft', { count: lowCreditCount })} tone="warning" />;
-}
-
 export function LessonRow({ lesson, nowMs, onPress, onOpenMenu }: LessonRowProps): ReactElement {
   const { t } = useTranslation();
+  const isCompact = useIsCompactLayout();
+  const creditText = describeLowCredit(t, lesson);
+  // A badge would leave a compact row too little width for the name, so its text joins the subtitle.
+  const subtitleParts = [isCompact && creditText, describeLesson(t, lesson, nowMs)];
+  const planLineCount = isCompact ? 2 : 1;
+  const badge = !isCompact && creditText && <Badge label={creditText} tone="warning" />;
   const row = (
     <ListRow
       title={lesson.studentName}
-      subtitle={describeLesson(t, lesson, nowMs)}
-      subtitleLineCount={lesson.planText ? 1 : undefined}
+      subtitle={subtitleParts.filter(Boolean).join(' · ')}
+      subtitleLineCount={lesson.planText ? planLineCount : undefined}
       leading={<RowLeading item={lesson} student={{ id: lesson.studentId, name: lesson.studentName }} />}
-      trailing={<LowCreditBadge lesson={lesson} />}
-      hasChevron={!onOpenMenu && lesson.lowCreditCount === undefined}
+      trailing={badge}
+      hasChevron={!onOpenMenu && !badge}
       onPress={() => onPress(lesson)}
     />
   );

@@ -7,7 +7,7 @@ import { ListRow } from '../../ui/ListRow';
 import { RowLeading } from './RowLeading';
 import { WrappingRow } from './WrappingRow';
 
-const MIN_CONTENT_WIDTH = 220;
+const MIN_CONTENT_WIDTH = 200;
 
 export function UnmatchedEventRow({ event }: { event: UnmatchedEvent }): ReactElement {
   const { t } = useTranslation();

@@ -77,7 +77,7 @@ export const TimerView = observer(function TimerView({
             illustration="notebook"
             title={t('timer.overTitle')}
             message={t('timer.overMessage')}
-            action={{ label: t('briefing.writeNote'), icon: PenLine, onPress: openNoteEditor }}
+            action={{ label: t('today.writeNote'), icon: PenLine, onPress: openNoteEditor }}
           />
         )}
       </ScreenScrollView>

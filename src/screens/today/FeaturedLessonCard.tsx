@@ -31,7 +31,7 @@ export function FeaturedLessonCard({ lesson, badge, children }: FeaturedLessonCa
       >
         <Avatar student={{ id: lesson.studentId, name: lesson.studentName }} size={48} />
         <Column shouldFill>
-          <Text variant="title" numberOfLines={3} maxFontSizeMultiplier={1.3}>
+          <Text variant="title" numberOfLines={3} maxFontSizeMultiplier={1.6}>
             {lesson.studentName}
           </Text>
           <Text variant="secondary" color="textSecondary" isTabular maxFontSizeMultiplier={1.6}>

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { listUnconfirmedBacklogIds, type LessonSummary } from '../../database/lessonSummaries';
 import type { TodayData } from '../../database/today';
+import { capitalizeText } from '../../i18n/Formatters';
 import { useAsyncAction } from '../../stores/useAsyncAction';
 import { useFormatters } from '../../stores/useFormatters';
 import { useStores } from '../../stores/useStores';
@@ -18,7 +19,7 @@ import { LessonRowActions } from '../schedule/LessonRowActions';
 import { WrappingRow } from '../schedule/WrappingRow';
 import { TodaySection } from './TodaySection';
 
-const MIN_CONTENT_WIDTH = 165;
+const MIN_CONTENT_WIDTH = 150;
 
 interface NeedsNoteSectionProps {
   data: TodayData;
@@ -56,7 +57,7 @@ export function NeedsNoteSection({ data, onShowMore, onOpenMenu }: NeedsNoteSect
           >
             <ListRow
               title={lesson.studentName}
-              subtitle={`${formatRelativeDate(lesson.localDate, todayDate)}, ${formatTime(lesson.startTimeMs)}`}
+              subtitle={`${capitalizeText(formatRelativeDate(lesson.localDate, todayDate))}, ${formatTime(lesson.startTimeMs)}`}
               leading={!isCompact && <Avatar student={{ id: lesson.studentId, name: lesson.studentName }} />}
               onPress={() => navigation.navigate('Briefing', { lessonId: lesson.id })}
             />

@@ -5,10 +5,11 @@ import { useTranslation } from 'react-i18next';
 import type { AgendaLesson } from '../../database/schedule';
 import { countMinutesBetween } from '../../domain/agenda';
 import { useFormatters } from '../../stores/useFormatters';
+import { Badge } from '../../ui/Badge';
 import { Button } from '../../ui/Button';
 import { Column } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
-import { LowCreditBadge } from '../schedule/LessonRow';
+import { describeLowCredit } from '../schedule/describeLowCredit';
 import { FeaturedLessonCard } from './FeaturedLessonCard';
 
 /** Leads the screen while no lesson is in progress. */
@@ -16,9 +17,10 @@ export function NextLessonCard({ lesson, nowMs }: { lesson: AgendaLesson; nowMs:
   const { t } = useTranslation();
   const navigation = useNavigation();
   const duration = useFormatters().formatDuration(countMinutesBetween(nowMs, lesson.startTimeMs));
+  const creditText = describeLowCredit(t, lesson);
 
   return (
-    <FeaturedLessonCard lesson={lesson} badge={<LowCreditBadge lesson={lesson} />}>
+    <FeaturedLessonCard lesson={lesson} badge={creditText && <Badge label={creditText} tone="warning" />}>
       <Column gap="xs">
         <Text variant="label" color="accent">
           {t('today.nextStartsIn', { duration })}

@@ -1,7 +1,7 @@
 import { observer } from 'mobx-react-lite';
 import { useState, type ReactElement } from 'react';
-import { getTodayData } from '../../database/today';
-import { useLiveQuery } from '../../stores/useLiveQuery';
+import { getTodayData, type TodayData } from '../../database/today';
+import { useLiveQuery, type LiveQuery } from '../../stores/useLiveQuery';
 import { useStores } from '../../stores/useStores';
 import { QueryView } from '../../ui/QueryView';
 import { TodayContent } from './TodayContent';
@@ -14,7 +14,10 @@ const NEEDING_NOTE_PAGE_SIZE = 10;
 export const TodayScreen = observer(function TodayScreen(): ReactElement {
   const { clock } = useStores();
   const [needingNoteLimit, setNeedingNoteLimit] = useState(INITIAL_NEEDING_NOTE_LIMIT);
-  const query = useLiveQuery(getTodayData, { nowMs: clock.minuteStartMs, needingNoteLimit });
+  const liveQuery = useLiveQuery(getTodayData, { nowMs: clock.minuteStartMs, needingNoteLimit });
+  // The previous result stays until the next one arrives, and must not appear under a new date.
+  const isStale = liveQuery.status === 'ready' && liveQuery.data.todayDate !== clock.todayDate;
+  const query: LiveQuery<TodayData> = isStale ? { status: 'loading', retry: liveQuery.retry } : liveQuery;
 
   return (
     <TodayFrame header={<TodayHeader todayDate={clock.todayDate} data={query.data} />}>

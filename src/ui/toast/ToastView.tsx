@@ -9,6 +9,7 @@ import { Text } from '../Text';
 import { MIN_TOUCH_SIZE, radius, spacing } from '../theme/tokens';
 import { createStylesHook } from '../theme/useTheme';
 import { Touchable } from '../Touchable';
+import { useIsCompactLayout } from '../useIsCompactLayout';
 import { useTransitionValue } from '../useTransitionValue';
 
 /** A toast covers content and does not scroll, so it grows less than other text. */
@@ -17,6 +18,7 @@ const MAX_FONT_SCALE = 1.5;
 export function ToastView({ toast: { kind, message, action } }: { toast: Toast }): ReactElement {
   const styles = useStyles();
   const { toasts } = useStores();
+  const isCompact = useIsCompactLayout();
   const progress = useTransitionValue(1, 0);
   const entryStyle = useAnimatedStyle(
     () => ({ opacity: progress.get(), transform: [{ translateY: (1 - progress.get()) * spacing.lg }] }),
@@ -26,7 +28,7 @@ export function ToastView({ toast: { kind, message, action } }: { toast: Toast }
 
   return (
     <Animated.View role="alert" style={[styles.toast, kind === 'error' && styles.errorToast, entryStyle]}>
-      <Icon icon={kind === 'error' ? CircleAlert : CircleCheck} color="background" />
+      {!isCompact && <Icon icon={kind === 'error' ? CircleAlert : CircleCheck} color="background" />}
       <Text {...textProps} variant="secondary" style={styles.message}>
         {message}
       </Text>
@@ -45,14 +47,17 @@ const useStyles = createStylesHook(({ colors }) => ({
   toast: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.md,
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    columnGap: spacing.md,
     paddingHorizontal: spacing.lg,
     borderRadius: radius.card,
     backgroundColor: colors.text,
     boxShadow: '0 8px 20px rgba(0, 0, 0, 0.22)',
   },
   errorToast: { backgroundColor: colors.danger },
-  message: { flex: 1, paddingVertical: spacing.lg },
-  action: { minHeight: MIN_TOUCH_SIZE, minWidth: MIN_TOUCH_SIZE, maxWidth: '45%', justifyContent: 'center' },
+  // The action moves to a second line when it would leave the message less than this basis.
+  message: { flexGrow: 1, flexBasis: 140, paddingVertical: spacing.lg },
+  action: { minHeight: MIN_TOUCH_SIZE, minWidth: MIN_TOUCH_SIZE, justifyContent: 'center' },
   actionLabel: { textDecorationLine: 'underline', textAlign: 'right' },
 }));
