@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import Coins from 'lucide-react-native/icons/coins';
 import Languages from 'lucide-react-native/icons/languages';
 import Mic from 'lucide-react-native/icons/mic';
 import Palette from 'lucide-react-native/icons/palette';
@@ -9,8 +8,8 @@ import { useTranslation } from 'react-i18next';
 import { LANGUAGE_NAMES, LANGUAGES, type Language } from '../../domain/language';
 import { useStores } from '../../stores/useStores';
 import { ListCard } from '../../ui/Card';
-import { listCurrencyOptions } from '../../ui/form/CurrencyField';
 import type { Option } from '../../ui/SegmentedControl';
+import { CurrencyRow } from './CurrencyRow';
 import { ChoiceRow, SettingRow } from './SettingRows';
 import { TutorNameRow } from './TutorNameRow';
 import { useUpdateSettings } from './useUpdateSettings';
@@ -51,14 +50,7 @@ export const GeneralSettings = observer(function GeneralSettings(): ReactElement
         value={values.dictationLanguage}
         onChange={(dictationLanguage) => updateSettings({ dictationLanguage })}
       />
-      <ChoiceRow
-        icon={Coins}
-        title={t('common.currency')}
-        hint={t('settings.currencyHint')}
-        options={listCurrencyOptions(values.currencyCode)}
-        value={values.currencyCode}
-        onChange={(currencyCode) => updateSettings({ currencyCode })}
-      />
+      <CurrencyRow />
     </ListCard>
   );
 });

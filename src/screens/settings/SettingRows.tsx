@@ -19,14 +19,13 @@ export function SettingRow({ icon, ...rowProps }: SettingRowProps): ReactElement
 interface ChoiceRowProps<Value> {
   icon: LucideIcon;
   title: string;
-  hint?: string;
   options: Option<Value>[];
   value: Value;
   onChange: (value: Value) => unknown;
 }
 
 /** Shows the selected option, and opens the others in a sheet. */
-export function ChoiceRow<Value>({ icon, hint, ...sheetProps }: ChoiceRowProps<Value>): ReactElement {
+export function ChoiceRow<Value>({ icon, ...sheetProps }: ChoiceRowProps<Value>): ReactElement {
   const { title, options, value } = sheetProps;
   const [isOpen, setIsOpen] = useState(false);
   return (
@@ -37,7 +36,7 @@ export function ChoiceRow<Value>({ icon, hint, ...sheetProps }: ChoiceRowProps<V
         subtitle={options.find((option) => option.value === value)?.label}
         onPress={() => setIsOpen(true)}
       />
-      {isOpen && <OptionSheet {...sheetProps} subtitle={hint} onClose={() => setIsOpen(false)} />}
+      {isOpen && <OptionSheet {...sheetProps} onClose={() => setIsOpen(false)} />}
     </>
   );
 }

@@ -1,16 +1,8 @@
-import type { ReactElement } from 'react';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { CURRENCY_CODES } from '../../domain/currency';
-import type { Option } from '../SegmentedControl';
-import { SelectField } from './SelectField';
-
-const COMMON_CURRENCY_CODES = ['EUR', 'USD', 'GBP'];
-
-/** Lists the selected currency and the most common ones first. */
-export function listCurrencyOptions(selectedCurrencyCode: string): Option<string>[] {
-  const currencyCodes = new Set([selectedCurrencyCode, ...COMMON_CURRENCY_CODES, ...CURRENCY_CODES]);
-  return [...currencyCodes].map((currencyCode) => ({ value: currencyCode, label: currencyCode }));
-}
+import { CurrencySheet } from './CurrencySheet';
+import { PickerField } from './PickerField';
 
 interface CurrencyFieldProps {
   value: string;
@@ -19,7 +11,19 @@ interface CurrencyFieldProps {
   shouldFill?: boolean;
 }
 
-export function CurrencyField(props: CurrencyFieldProps): ReactElement {
+export function CurrencyField({ value, onChange, ...fieldProps }: CurrencyFieldProps): ReactElement {
   const { t } = useTranslation();
-  return <SelectField {...props} label={t('common.currency')} options={listCurrencyOptions(props.value)} />;
+  const [isOpen, setIsOpen] = useState(false);
+  return (
+    <>
+      <PickerField
+        {...fieldProps}
+        label={t('common.currency')}
+        valueText={value}
+        icon={ChevronDown}
+        onPress={() => setIsOpen(true)}
+      />
+      {isOpen && <CurrencySheet value={value} onChange={onChange} onClose={() => setIsOpen(false)} />}
+    </>
+  );
 }
