@@ -19,7 +19,7 @@ interface ProposalSources {
   tutorName: string;
 }
 
-function findPlatform(title: string): TeachingPlatform {
+export function findPlatform(title: string): TeachingPlatform {
   const words = listWords(title);
   return (
     TEACHING_PLATFORMS.find(

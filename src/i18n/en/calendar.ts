@@ -32,7 +32,7 @@ export const calendar = {
     title: 'Always for this title. Avoid it if several students book under the same title.',
   },
   searchPlaceholder: 'Search or add a name',
-  likelyStudents: 'Likely',
+  likelyStudents: 'Suggested',
   otherStudents: 'Other students',
   allStudents: 'Your students',
   currentStudent: 'Linked now',

@@ -2,7 +2,7 @@ import type { calendar as english } from '../en/calendar';
 
 export const calendar: typeof english = {
   settingsTitle: 'Calendario',
-  calendarsHeading: 'Calendarios que se leen',
+  calendarsHeading: 'Calendarios con clases',
   hiddenCalendar: 'Oculto en tu app de calendario, así que no se puede leer',
   noCalendarsTitle: 'No hay calendarios en este teléfono',
   noCalendarsMessage: 'Añade tu cuenta de calendario en los ajustes del teléfono y vuelve aquí.',
@@ -20,7 +20,7 @@ export const calendar: typeof english = {
   },
   removeRule: 'Deshacer la decisión sobre {{title}}',
   ruleRemoved: 'Decisión eliminada',
-  linkTitle: 'Vincular a estudiante',
+  linkTitle: 'Vincular evento',
   changeStudent: 'Cambiar de estudiante',
   untitledEvent: 'Evento sin título',
   scope: 'Se aplica a',

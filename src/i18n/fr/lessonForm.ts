@@ -28,7 +28,7 @@ export const lessonForm: typeof english = {
   addFailed: 'Impossible d’ajouter le cours. Réessayez ou choisissez un autre calendrier.',
   alreadyBooked: '{{name}} a déjà un cours à cette heure-là.',
   noStudentsTitle: 'Avec qui est ce cours\u00a0?',
-  noStudentsMessage: 'Ajoutez d’abord sa fiche, puis choisissez le jour et l’heure.',
+  noStudentsMessage: 'Créez d’abord sa fiche, puis choisissez le jour et l’heure.',
   addStudent: 'Ajouter un élève',
   reschedule: 'Déplacer',
   scopes: {

@@ -11,13 +11,14 @@ import {
 } from '../../../test/renderApp';
 import { eventRules, unmatchedEvents } from '../../database/schema/calendar';
 import { lessons } from '../../database/schema/lessons';
+import { priceRecords } from '../../database/schema/money';
 import { students } from '../../database/schema/students';
 import { navigationRef } from '../../navigation/navigationRef';
 
-async function openUnmatchedEvent(studentNames = ['Tom Becker']) {
+async function openUnmatchedEvent(studentNames = ['Tom Becker'], title = 'Trial – Noor') {
   const context = await createScreenTestContext();
   for (const name of studentNames) await insertStudent(context.database, { id: name, name });
-  context.services.calendar.addWeeklySeries(createEvent('2027-01-13T09:00', { title: 'Trial – Noor' }), 2);
+  context.services.calendar.addWeeklySeries(createEvent('2027-01-13T09:00', { title }), 2);
   await context.stores.calendar.syncCalendar();
   const [event] = await listRows(context.database, unmatchedEvents);
   await renderApp(context, 'LinkEvent', { unmatchedEventId: event.id });
@@ -55,6 +56,17 @@ test('creates the student that the title names', async () => {
 
   await screen.findByText('Linked to Noor');
   expect(await listRows(database, lessons)).toHaveLength(2);
+});
+
+test('gives a created student the platform in the title', async () => {
+  const { database } = await openUnmatchedEvent([], 'Noor H. - Preply lesson');
+
+  await pressButton(/Add “Noor H.”/);
+
+  await screen.findByText('Linked to Noor H.');
+  expect(await listRows(database, priceRecords)).toMatchObject([
+    { platform: 'preply', commissionBasisPoints: 3300 },
+  ]);
 });
 
 test('opens Unlock instead of creating a sixth student', async () => {

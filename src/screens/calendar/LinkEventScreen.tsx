@@ -4,9 +4,9 @@ import { observer } from 'mobx-react-lite';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { findLinkOptions, type LinkOptions, type LinkTargetId } from '../../database/eventRules';
-import { createStudents } from '../../database/students';
 import { getRuleKey, RULE_SCOPES, type RuleScope } from '../../domain/eventRules';
 import { extractTitleName } from '../../domain/extractTitleName';
+import { findPlatform } from '../../domain/proposeStudents';
 import { StudentLimitError } from '../../domain/studentLimit';
 import { useAsyncAction } from '../../stores/useAsyncAction';
 import { useLiveQuery } from '../../stores/useLiveQuery';
@@ -17,6 +17,7 @@ import { Field } from '../../ui/form/Field';
 import { QueryView } from '../../ui/QueryView';
 import { Screen, ScreenScrollView } from '../../ui/Screen';
 import { SegmentedControl } from '../../ui/SegmentedControl';
+import { useCreateStudents } from '../findStudents/useCreateStudents';
 import { EventCard } from './EventCard';
 import { StudentChoiceList } from './StudentChoiceList';
 import { useSaveEventChoice, type EventChoice } from './useSaveEventChoice';
@@ -26,7 +27,8 @@ export const LinkEventScreen = observer(function LinkEventScreen({
 }: StaticScreenProps<LinkTargetId>): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { database, purchase, services, settings } = useStores();
+  const { settings } = useStores();
+  const createStudents = useCreateStudents();
   const saveChoice = useSaveEventChoice();
   const optionsQuery = useLiveQuery(findLinkOptions, route.params);
   // A choice removes the unmatched event, which must stay on screen during the exit transition.
@@ -36,11 +38,8 @@ export const LinkEventScreen = observer(function LinkEventScreen({
   const scope = selectedScope ?? (options?.target.seriesId ? 'series' : 'occurrence');
   const isLesson = 'lessonId' in route.params;
 
-  async function createStudent(name: string): Promise<EventChoice['student']> {
-    const students = [{ name, language: settings.language }];
-    const [id] = await database.write((handle) =>
-      createStudents(handle, { students, isUnlocked: purchase.isUnlocked, nowMs: services.clock.getNowMs() }),
-    );
+  async function createStudent(name: string, eventTitle: string): Promise<EventChoice['student']> {
+    const [id] = await createStudents([{ name, platform: findPlatform(eventTitle) }]);
     return { id: id as string, name };
   }
 
@@ -82,7 +81,7 @@ export const LinkEventScreen = observer(function LinkEventScreen({
           options={linkOptions}
           proposedName={extractTitleName(target.title, settings.values.tutorName)?.name ?? null}
           onSelect={(student) => submit.run(async () => student)}
-          onCreate={(name) => submit.run(() => createStudent(name))}
+          onCreate={(name) => submit.run(() => createStudent(name, target.title))}
         />
       </ScreenScrollView>
     );

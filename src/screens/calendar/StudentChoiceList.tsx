@@ -7,6 +7,7 @@ import type { MatchableStudent } from '../../domain/createStudentMatcher';
 import { listLikelyStudents } from '../../domain/listLikelyStudents';
 import { normalizeText } from '../../domain/normalizeText';
 import { sortByName } from '../../domain/sortByName';
+import { MAX_STUDENT_NAME_LENGTH } from '../../domain/studentName';
 import { Avatar } from '../../ui/Avatar';
 import { ListCard } from '../../ui/Card';
 import { SearchField } from '../../ui/form/SearchField';
@@ -41,7 +42,9 @@ export function StudentChoiceList({
   const otherStudents = students.filter((student) => !likelyStudents.includes(student));
   const newName = typedName || proposedName;
   const canCreate =
-    !!newName && activeStudents.every(({ name }) => normalizeText(name) !== normalizeText(newName));
+    !!newName &&
+    newName.length <= MAX_STUDENT_NAME_LENGTH &&
+    activeStudents.every(({ name }) => normalizeText(name) !== normalizeText(newName));
 
   function renderSection(title: string, sectionStudents: MatchableStudent[]): ReactElement | null {
     if (sectionStudents.length === 0) return null;

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import EyeOff from 'lucide-react-native/icons/eye-off';
-import Trash2 from 'lucide-react-native/icons/trash-2';
+import Trash from 'lucide-react-native/icons/trash';
 import UserRoundPen from 'lucide-react-native/icons/user-round-pen';
 import { useTranslation } from 'react-i18next';
 import { findLinkTarget } from '../../database/eventRules';
@@ -45,7 +45,7 @@ export function useLessonScheduleActions(): (lesson: LessonSummary) => SheetActi
     };
     const deleteAction = {
       label: t('lessonForm.deleteTitle'),
-      icon: Trash2,
+      icon: Trash,
       isDestructive: true,
       onPress: () => navigation.navigate('LessonForm', { lessonId, isDeleting: true }),
     };

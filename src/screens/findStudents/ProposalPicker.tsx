@@ -2,8 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import { observer } from 'mobx-react-lite';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { createStudents } from '../../database/students';
-import { PLATFORM_PRESETS } from '../../domain/platformPresets';
 import { countAvailableStudentSlots } from '../../domain/studentLimit';
 import { useAsyncAction } from '../../stores/useAsyncAction';
 import { useStores } from '../../stores/useStores';
@@ -13,6 +11,7 @@ import { Screen, ScreenList } from '../../ui/Screen';
 import type { ScreenHeaderProps } from '../../ui/ScreenHeader';
 import { ProposalListHeader } from './ProposalListHeader';
 import { ProposalRow } from './ProposalRow';
+import { useCreateStudents } from './useCreateStudents';
 import type { StudentProposals } from './useStudentProposals';
 
 interface ProposalPickerProps extends StudentProposals {
@@ -24,7 +23,8 @@ export const ProposalPicker = observer(function ProposalPicker(props: ProposalPi
   const { proposals, activeStudentCount, header, onAdded } = props;
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { database, purchase, settings, services, toasts } = useStores();
+  const { purchase, toasts } = useStores();
+  const createStudents = useCreateStudents();
   const { isUnlocked } = purchase;
   const availableSlotCount = countAvailableStudentSlots({ activeStudentCount, isUnlocked });
   const [choicesByName, setChoicesByName] = useState(new Map<string, boolean>());
@@ -42,19 +42,7 @@ export const ProposalPicker = observer(function ProposalPicker(props: ProposalPi
   const addStudents = useAsyncAction(async () => {
     if (needsUnlock) return navigation.navigate('Unlock');
 
-    const students = selectedProposals.map(({ name, platform }) => ({
-      name,
-      language: settings.language,
-      price: {
-        platform,
-        priceMinorUnits: null,
-        currencyCode: settings.values.currencyCode,
-        commissionBasisPoints: PLATFORM_PRESETS[platform].commissionBasisPoints,
-      },
-    }));
-    await database.write((handle) =>
-      createStudents(handle, { students, isUnlocked, nowMs: services.clock.getNowMs() }),
-    );
+    await createStudents(selectedProposals);
     toasts.showSuccess(t('findStudents.added', { count }));
     onAdded();
   });

@@ -122,8 +122,8 @@ export function AddLessonForm(props: AddLessonFormProps): ReactElement {
           />
           <LessonTimeFields control={control} />
         </Card>
-        <OverlapWarning spans={spans} excludedLessonIds={[]} />
         <WeeklyRepeatFields control={control} />
+        <OverlapWarning spans={spans} excludedLessonIds={[]} />
         <TargetCalendarField control={control} calendars={props.calendars} />
       </ScreenScrollView>
     </Screen>

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import Info from 'lucide-react-native/icons/info';
-import Trash2 from 'lucide-react-native/icons/trash-2';
+import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { EditableLesson } from '../../database/appLessons';
@@ -43,7 +43,7 @@ export function DeleteLessonForm({ editableLesson }: { editableLesson: EditableL
       footer={
         <Button
           label={t('lessonForm.delete', { count })}
-          icon={Trash2}
+          icon={Trash}
           variant="danger"
           onPress={remove.run}
           isBusy={remove.isRunning}

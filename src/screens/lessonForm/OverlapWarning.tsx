@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { listOverlaps } from '../../database/appLessons';
 import type { TimeSpan } from '../../domain/calendarEvent';
 import { toLocalDate } from '../../domain/localDate';
+import { capitalizeText } from '../../i18n/Formatters';
 import { useFormatters } from '../../stores/useFormatters';
 import { useLiveQuery } from '../../stores/useLiveQuery';
 import { Banner } from '../../ui/Banner';
@@ -22,7 +23,7 @@ export function OverlapWarning(props: {
 
   const lines = overlaps.slice(0, MAX_LISTED_OVERLAP_COUNT).map(({ name, startTimeMs }) => {
     const dateText = formatDate(toLocalDate(startTimeMs), 'weekdayDayMonth');
-    return `${name || t('calendar.untitledEvent')} · ${dateText}, ${formatTime(startTimeMs)}`;
+    return `${capitalizeText(dateText)}, ${formatTime(startTimeMs)} · ${name || t('calendar.untitledEvent')}`;
   });
   return (
     <Banner
