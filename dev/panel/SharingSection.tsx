@@ -1,10 +1,16 @@
 import { observer } from 'mobx-react-lite';
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import type { SharedFile } from '../../src/services/Sharing';
+import { captureBrowserView } from '../browser/captureBrowserView';
 import { getPdfSource } from '../fakes/FakePrinter';
 import { PanelSection, type SectionProps } from './PanelSection';
 
 const OBJECT_URL_LIFETIME_MS = 60_000;
+/** A browser applies a document's page size and margins only when it prints. */
+const PAPER_STYLE = `<style media="screen">
+  html { background: #dcd8cc; }
+  body { width: 595pt; min-height: 842pt; margin: 24pt auto; padding: 44pt; background: #fff; }
+</style>`;
 
 function openBlob(blob: Blob, linkProperties: Partial<HTMLAnchorElement>): void {
   const href = URL.createObjectURL(blob);
@@ -12,14 +18,19 @@ function openBlob(blob: Blob, linkProperties: Partial<HTMLAnchorElement>): void 
   setTimeout(() => URL.revokeObjectURL(href), OBJECT_URL_LIFETIME_MS);
 }
 
-function ViewButton({ html }: { html: string }): ReactElement {
-  const viewDocument = (): void => openBlob(new Blob([html], { type: 'text/html' }), { target: '_blank' });
-  return <button onClick={viewDocument}>View</button>;
+function ViewButton({ contents, type }: { contents: BlobPart; type: string }): ReactElement {
+  const openInNewTab = (): void => openBlob(new Blob([contents], { type }), { target: '_blank' });
+  return <button onClick={openInNewTab}>View</button>;
+}
+
+function ViewDocumentButton({ html }: { html: string }): ReactElement {
+  return <ViewButton contents={html + PAPER_STYLE} type="text/html" />;
 }
 
 function FileAction({ fileName, mimeType, contents }: SharedFile): ReactElement {
-  if (mimeType === 'application/pdf') return <ViewButton html={getPdfSource(contents as Uint8Array)} />;
-  if (mimeType === 'image/png') return <small>Only a phone captures the image.</small>;
+  if (mimeType === 'application/pdf')
+    return <ViewDocumentButton html={getPdfSource(contents as Uint8Array)} />;
+  if (mimeType === 'image/png') return <ViewButton contents={contents as BlobPart} type={mimeType} />;
   const downloadFile = (): void =>
     openBlob(new Blob([contents as BlobPart], { type: mimeType }), { download: fileName });
   return <button onClick={downloadFile}>Download</button>;
@@ -30,6 +41,11 @@ export const SharingSection = observer(function SharingSection({ services }: Sec
   const { printedDocuments } = services.printer;
   const { openedUrls } = services.links;
   const itemCount = sharedTexts.length + sharedFiles.length + printedDocuments.length + openedUrls.length;
+
+  // Only this section displays a captured image, so the fake's single pixel suffices without it.
+  useEffect(() => {
+    Object.assign(services.viewCapture, { captureView: captureBrowserView });
+  }, [services]);
 
   return (
     <PanelSection title={`Sharing (${itemCount})`} isOpen={itemCount > 0}>
@@ -43,7 +59,7 @@ export const SharingSection = observer(function SharingSection({ services }: Sec
       {printedDocuments.map(({ html }, index) => (
         <div key={index} className="row">
           <span>Print job {index + 1}</span>
-          <ViewButton html={html} />
+          <ViewDocumentButton html={html} />
         </div>
       ))}
       {sharedTexts.map((text, index) => (

@@ -114,6 +114,33 @@ test('prints a statement with its total', async ({ page }, testInfo) => {
   expect(firstPage.text).toMatch(/Total to pay\s*€60\.00/);
 });
 
+async function viewSharedReport(page: Page, shareButtonName: string) {
+  await page.setViewportSize({ width: 1200, height: 900 });
+  await openPreview(page);
+  const appFrame = page.frameLocator('iframe');
+  await appFrame.getByRole('button', { name: 'Open menu' }).click();
+  await appFrame.getByRole('link', { name: 'Students' }).click();
+  await appFrame.getByRole('button', { name: /Lucía Ortega.*In a lesson now/ }).click();
+  await appFrame.getByRole('button', { name: 'Report', exact: true }).click();
+  await appFrame.getByRole('button', { name: shareButtonName }).click();
+
+  const viewerPage = page.context().waitForEvent('page');
+  await page.getByRole('button', { name: 'View', exact: true }).click();
+  return viewerPage;
+}
+
+test('opens a shared PDF from the preview panel', async ({ page }) => {
+  const viewerPage = await viewSharedReport(page, 'Share PDF');
+
+  await expect(viewerPage.getByRole('heading', { name: 'Lucía Ortega' })).toBeVisible();
+});
+
+test('opens a shared image from the preview panel', async ({ page }) => {
+  const viewerPage = await viewSharedReport(page, 'Share image');
+
+  await expect(viewerPage.locator('img')).toHaveJSProperty('naturalWidth', 716);
+});
+
 test('imports an Excel workbook', async ({ page }) => {
   await openRoute(page, 'StudentImport', undefined, { scenario: 'empty' });
   const fileChooser = page.waitForEvent('filechooser');
