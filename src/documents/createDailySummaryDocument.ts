@@ -12,7 +12,7 @@ function createStyleSheet(colors: ThemeColors): string {
     .heading p { color: ${colors.accent}; font-weight: 600; }
     td, th { padding: 2.5pt 0; vertical-align: baseline; }
     th { width: 132pt; padding-right: 10pt; font-size: 9pt; font-weight: 600; }
-    .errors td { color: ${colors.danger}; }`;
+    .errorsText td { color: ${colors.danger}; }`;
 }
 
 export function createDailySummaryDocument(summary: DailySummary, context: DocumentContext): NamedDocument {
@@ -21,8 +21,8 @@ export function createDailySummaryDocument(summary: DailySummary, context: Docum
 
   const sections = entries.map(({ lesson, detailText, points }) => {
     const pointRows = points.map(
-      ({ kind, label, text }) =>
-        html`<tr class="${kind}">
+      ({ field, label, text }) =>
+        html`<tr class="${field}">
           <th>${label}</th>
           <td dir="auto">${text}</td>
         </tr>`,

@@ -2,14 +2,17 @@ import type { BriefingPoints } from '../database/briefing';
 import type { DailySummary } from '../database/dailySummary';
 import type { LessonSummary } from '../database/lessonSummaries';
 import { MINUTE_MS } from '../domain/localDate';
+import type { NoteTextField } from '../domain/noteContent';
 import { capitalizeText } from '../i18n/Formatters';
 import { getErrorTagLabel } from '../i18n/getErrorTagLabel';
 import type { DocumentContext } from './DocumentContext';
 
 export interface SummaryPoint {
-  kind: 'plan' | 'covered' | 'homework' | 'errors';
+  field: NoteTextField;
   label: string;
   text: string;
+  /** The labels that `text` joins, for a renderer that shows them as badges. */
+  tagLabels?: string[];
 }
 
 /** The text of a daily summary. The screen and the PDF both render this. */
@@ -26,19 +29,21 @@ function listPoints(points: BriefingPoints, { t, formatters }: DocumentContext):
   if (omittedHomeworkCount > 0)
     homeworkLines.push(t('dailySummary.moreHomework', { count: omittedHomeworkCount }));
   const previousDateText = previousLesson ? formatters.formatDate(previousLesson.localDate, 'dayMonth') : '';
+  const tagLabels = topErrors.map(({ errorTag }) => getErrorTagLabel(t, errorTag));
 
   const summaryPoints: SummaryPoint[] = [
-    { kind: 'plan', label: t('dailySummary.plan'), text: planText },
+    { field: 'planText', label: t('dailySummary.plan'), text: planText },
     {
-      kind: 'covered',
+      field: 'coveredText',
       label: t('dailySummary.lastLesson', { date: previousDateText }),
       text: previousLesson?.coveredText ?? '',
     },
-    { kind: 'homework', label: t('common.noteFields.homeworkText'), text: homeworkLines.join('\n') },
+    { field: 'homeworkText', label: t('common.noteFields.homeworkText'), text: homeworkLines.join('\n') },
     {
-      kind: 'errors',
+      field: 'errorsText',
       label: t('dailySummary.errors'),
-      text: topErrors.map(({ errorTag }) => getErrorTagLabel(t, errorTag)).join(', '),
+      text: tagLabels.join(', '),
+      tagLabels,
     },
   ];
   return summaryPoints.filter(({ text }) => text.trim() !== '');

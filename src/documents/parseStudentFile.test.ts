@@ -140,6 +140,13 @@ test.each([
   expect((await parseText(`name,language\nAna,${cell}`)).students).toMatchObject([{ language }]);
 });
 
+test('keeps a student whose language is not supported', async () => {
+  expect(await parseText('name,language\nAna,German')).toMatchObject({
+    students: [{ name: 'Ana', language: null, unsupportedLanguageText: 'German' }],
+    invalidRows: [],
+  });
+});
+
 test.each([
   ['Preply', 'preply'],
   ['Particular', 'private'],
@@ -160,7 +167,6 @@ test.each([
   ['name,price\nAna,200 kr', 'unknownCurrency'],
   ['name,price,currency\nAna,€30,USD', 'conflictingCurrency'],
   ['name,commission\nAna,5 €', 'invalidCommission'],
-  ['name,language\nAna,German', 'unknownLanguage'],
 ])('lists the row of %j as %s', async (text, reason) => {
   expect(await parseText(text)).toMatchObject({ students: [], invalidRows: [{ rowNumber: 2, reason }] });
 });

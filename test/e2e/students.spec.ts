@@ -29,3 +29,17 @@ test('loads older lessons when the timeline is scrolled', async ({ page }) => {
     await expect(page.getByRole('button', { name: /^\d+ Jul/ }).first()).toBeVisible({ timeout: 300 });
   }).toPass();
 });
+
+test('saves the blocked sixth student after the purchase', async ({ page }) => {
+  await openPreview(page, { scenario: 'free-limit' });
+  await page.getByRole('button', { name: 'Open menu' }).click();
+  await page.getByRole('link', { name: 'Students' }).click();
+  await page.getByRole('button', { name: 'Add student' }).click();
+  await page.getByLabel('Name', { exact: true }).fill('Farid Aziz');
+  await page.getByRole('button', { name: 'Save' }).click();
+
+  await page.getByRole('button', { name: /^Unlock for/ }).click();
+
+  await expect(page.getByRole('radio', { name: 'Active 6' })).toBeVisible();
+  await expect(page.getByRole('button', { name: /Farid Aziz/ })).toBeVisible();
+});

@@ -1,11 +1,5 @@
 import { captureScreens } from './captureScreens';
 
-async function waitUntilLoaded(page, t) {
-  // The loading indicator appears after 400 ms.
-  await page.waitForTimeout(450);
-  await page.getByLabel(t('common.loading'), { exact: true }).waitFor({ state: 'hidden' });
-}
-
 captureScreens('students list', {}, async ({ page, t, captureScreen, pressButton, openDrawerScreen }) => {
   await openDrawerScreen('Students');
   await captureScreen('students');
@@ -26,9 +20,14 @@ captureScreens('student detail', {}, async ({ page, t, captureScreen, pressButto
   await openRoute('StudentDetail', { studentId: 'lucia' });
   for (const tab of ['timeline', 'homework', 'errors', 'package', 'prices']) {
     await page.getByRole('tab', { name: t(`studentDetail.tabs.${tab}`) }).click();
-    await waitUntilLoaded(page, t);
     await captureScreen(`student-${tab}`);
   }
+  await page.getByRole('tab', { name: t('studentDetail.tabs.errors') }).click();
+  await page
+    .getByRole('heading', { name: t('studentDetail.resolvedErrors') })
+    .evaluate((heading) => heading.scrollIntoView());
+  await captureScreen('student-errors-resolved');
+  await page.getByRole('heading', { name: /Lucía/ }).scrollIntoViewIfNeeded();
   await pressButton(t('common.more'));
   await captureScreen('student-menu');
   await pressButton(t('students.archive'));
@@ -39,6 +38,9 @@ captureScreens('student detail', {}, async ({ page, t, captureScreen, pressButto
 captureScreens('student form', {}, async ({ page, t, captureScreen, pressButton, openRoute }) => {
   await openRoute('StudentForm', { studentId: 'kenji' });
   await captureScreen('student-form-edit');
+  await pressButton(t('studentForm.level'));
+  await captureScreen('student-form-level');
+  await page.getByRole('radio', { name: 'C1' }).click();
   await page.getByLabel(t('studentForm.meetingUrl')).fill('my room');
   await pressButton(t('common.save'));
   await page.getByRole('button', { name: t('studentForm.delete') }).scrollIntoViewIfNeeded();
@@ -53,6 +55,8 @@ captureScreens(
   async ({ page, t, captureScreen, pressButton, openDrawerScreen }) => {
     await openDrawerScreen('Students');
     await captureScreen('students-free-limit');
+    await page.getByRole('radio').nth(2).click();
+    await captureScreen('students-archived-empty');
     await pressButton(t('students.add'));
     await page.getByLabel(t('studentForm.name'), { exact: true }).fill('Kenji Sato');
     await captureScreen('student-form-duplicate');
@@ -73,14 +77,19 @@ captureScreens(
     await captureScreen('students-empty');
     await pressButton(t('students.add'));
     await captureScreen('student-form-new');
+    await pressButton(t('common.save'));
+    await captureScreen('student-form-no-name');
     await page.getByLabel(t('studentForm.name'), { exact: true }).fill('Ana Ruiz');
     await pressButton(t('common.save'));
+    await page.getByRole('button', { name: t('students.unpriced', { count: 1 }) }).waitFor();
+    await captureScreen('students-unpriced');
     await pressButton(/Ana Ruiz/);
     for (const tab of ['timeline', 'homework', 'errors']) {
       await page.getByRole('tab', { name: t(`studentDetail.tabs.${tab}`) }).click();
-      await waitUntilLoaded(page, t);
       await captureScreen(`student-${tab}-empty`);
     }
+    await pressButton(t('studentDetail.report'));
+    await captureScreen('report-no-lessons');
   },
 );
 
@@ -102,3 +111,26 @@ captureScreens('search', {}, async ({ page, t, captureScreen, openRoute }) => {
   await page.getByText(t('search.noMatchesMessage')).waitFor();
   await captureScreen('search-no-matches');
 });
+
+captureScreens('thirty students', { scenario: 'one-year' }, async ({ captureScreen, openDrawerScreen }) => {
+  await openDrawerScreen('Students');
+  await captureScreen('students-many');
+  await openDrawerScreen('AtRisk');
+  await captureScreen('at-risk-many');
+});
+
+captureScreens(
+  'student load errors',
+  {},
+  async ({ captureScreen, captureLoadError, openDrawerScreen, openRoute }) => {
+    await captureLoadError('students-load-error', () => openDrawerScreen('Students'));
+    await captureLoadError('at-risk-load-error', () => openDrawerScreen('AtRisk'));
+    await captureLoadError('search-load-error', () => openRoute('Search', { initialText: 'verbs' }));
+    await captureLoadError('student-load-error', () => openRoute('StudentDetail', { studentId: 'priya' }));
+    await captureScreen('student-unpaid');
+    await captureLoadError('student-form-load-error', () =>
+      openRoute('StudentForm', { studentId: 'deleted' }),
+    );
+    await captureScreen('student-form-deleted');
+  },
+);

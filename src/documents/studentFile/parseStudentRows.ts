@@ -26,6 +26,8 @@ export interface ParsedStudent {
   currencyCode: string;
   commissionBasisPoints: number | null;
   language: Language | null;
+  /** The start of a language cell that names no supported language. */
+  unsupportedLanguageText?: string;
   platform: TeachingPlatform | null;
 }
 
@@ -36,8 +38,7 @@ export type InvalidRowReason =
   | 'ambiguousPrice'
   | 'unknownCurrency'
   | 'conflictingCurrency'
-  | 'invalidCommission'
-  | 'unknownLanguage';
+  | 'invalidCommission';
 
 interface CellProblem {
   reason: InvalidRowReason;
@@ -65,8 +66,12 @@ interface ColumnConventions {
 
 type Price = Pick<ParsedStudent, 'priceMinorUnits' | 'currencyCode'>;
 
+function truncateCell(cell: Cell): string {
+  return String(cell).slice(0, MAX_QUOTED_TEXT_LENGTH);
+}
+
 function createProblem(reason: InvalidRowReason, cell: Cell): CellProblem {
-  return { reason, cellText: String(cell).slice(0, MAX_QUOTED_TEXT_LENGTH) };
+  return { reason, cellText: truncateCell(cell) };
 }
 
 function getCell({ cells }: TableRow, column: Column | undefined): Cell {
@@ -162,11 +167,19 @@ function parseStudent(
 
   const languageText = String(getCell(row, columns.language));
   const language = languageText ? parseLanguage(languageText) : null;
-  if (languageText && !language) return createProblem('unknownLanguage', languageText);
+  const unsupportedLanguageText = languageText && !language ? truncateCell(languageText) : undefined;
 
   const platformText = String(getCell(row, columns.platform));
   const platform = platformText ? parsePlatform(platformText) : null;
-  return { rowNumber: row.rowNumber, name, ...price, commissionBasisPoints, language, platform };
+  return {
+    rowNumber: row.rowNumber,
+    name,
+    ...price,
+    commissionBasisPoints,
+    language,
+    unsupportedLanguageText,
+    platform,
+  };
 }
 
 export function parseStudentRows(

@@ -17,7 +17,6 @@ export const atRisk = {
   endSnooze: 'End snooze',
   endSnoozeLabel: 'End snooze for {{name}}',
   snoozeEnded: 'Snooze ended',
-  emptyMessage:
-    'A student appears here after more than {{days}} days without a lesson and with nothing booked.',
-  changeThreshold: 'Change in Settings',
+  emptyMessage: 'Students appear here after more than {{days}}\u00a0days with no lesson and nothing booked.',
+  changeThreshold: 'Change the number of days',
 };

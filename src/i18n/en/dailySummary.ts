@@ -1,7 +1,7 @@
 export const dailySummary = {
   title: 'Daily summary',
   plan: 'Plan',
-  lastLesson: 'Last lesson, {{date}}',
+  lastLesson: 'Last lesson · {{date}}',
   errors: 'Errors to watch',
   moreHomework_one: 'and {{count}} more',
   moreHomework_other: 'and {{count}} more',

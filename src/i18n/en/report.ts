@@ -12,8 +12,14 @@ export const report = {
   noLessonsTitle: 'Nothing to report yet',
   noLessonsMessage: 'Write a note after your first lesson together, and the report starts here.',
   pdfListsAllTopics: 'The PDF lists the topics of all {{lessonCount}} lessons.',
-  shareImage: 'Share image',
-  sharePdf: 'Share PDF',
+  share: {
+    image: 'Share image',
+    pdf: 'Share PDF',
+  },
+  formats: {
+    image: 'Image',
+    pdf: 'PDF',
+  },
   pdfFailed: 'Couldn’t share the PDF. Please try again.',
   imageFailed: 'Couldn’t share the image. Try again, or share the PDF.',
   document: {

@@ -3,5 +3,5 @@ export const search = {
   notes: 'Notes',
   promptTitle: 'Search your notebook',
   promptMessage: 'Find a student, a topic or a correction in any lesson.',
-  noMatchesMessage: 'Try fewer words, or just the start of a word.',
+  noMatchesMessage: 'Try fewer words, or the start of one.',
 };

@@ -2,6 +2,7 @@ export const studentDetail = {
   report: 'Report',
   pricePerLesson: '{{amount}} a lesson',
   noPrice: 'no price',
+  setPrice: 'Set a price',
   since: 'since {{month}}',
   lessons_one: 'lesson',
   lessons_other: 'lessons',
@@ -24,6 +25,7 @@ export const studentDetail = {
   winBack: 'Invite them back',
   exportNotes: 'Export notes',
   nextLesson: 'Next lesson',
+  toConfirm: 'To confirm',
   needsNote: 'Needs a note',
   timelineEmptyMessage: 'Each lesson and its note will appear here.',
   homeworkStates: {
@@ -39,6 +41,7 @@ export const studentDetail = {
   errorsComparison_other: 'Compared with the {{count}} lessons before those.',
   errorsNoComparison: 'After six lessons, you’ll see which errors are rising or falling.',
   errorCount: '{{occurrences}} of {{total}}',
+  resolvedErrors: 'No longer coming up',
   trends: {
     rising: 'Rising',
     falling: 'Falling',

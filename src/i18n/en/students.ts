@@ -17,6 +17,8 @@ export const students = {
   creditBadge_one: '{{count}} left',
   creditBadge_other: '{{count}} left',
   owesBadge: 'Owes {{amount}}',
+  unpriced_one: '{{count}} student has no price',
+  unpriced_other: '{{count}} students have no price',
   archivedBadge: 'Archived',
   find: 'Find my students',
   findHint: 'From the lessons in your calendar',

@@ -3,7 +3,7 @@ import type { dailySummary as english } from '../en/dailySummary';
 export const dailySummary: typeof english = {
   title: 'Resumen del día',
   plan: 'Plan',
-  lastLesson: 'Última clase, {{date}}',
+  lastLesson: 'Última clase · {{date}}',
   errors: 'Errores a vigilar',
   moreHomework_one: 'y {{count}} más',
   moreHomework_other: 'y {{count}} más',
@@ -11,5 +11,5 @@ export const dailySummary: typeof english = {
   emptyTitle: 'No hay clases este día',
   addLesson: 'Añadir clase',
   print: 'Imprimir',
-  printFailed: 'No se pudo imprimir. Inténtalo de nuevo o envía el PDF.',
+  printFailed: 'No se ha podido imprimir. Inténtalo de nuevo o envía el PDF.',
 };

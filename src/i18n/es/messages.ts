@@ -2,21 +2,19 @@ import type { messages as english } from '../en/messages';
 
 export const messages: typeof english = {
   titles: {
-    followUp: 'Resumen de la clase',
+    followUp: 'Seguimiento',
     winBack: 'Invitar a volver',
     renewal: 'Renovación del bono',
     paymentReminder: 'Recordatorio de pago',
   },
-  language: 'Idioma de destino',
+  language: 'Idioma de tu estudiante',
   text: 'Mensaje',
   hint: 'Toca el texto para editarlo. Las notas privadas nunca se incluyen.',
-  editsKept: 'Tus cambios siguen en {{languages}}. No se traducen.',
+  editsKept: 'Tus cambios se conservan en {{languages}}, pero no se traducen.',
   reset: 'Restaurar el texto original',
   wasReset: 'Texto original restaurado',
   shareStatement: 'Detalle en PDF',
   allPaidTitle: 'Todo pagado',
-  studentMissingTitle: 'Esta ficha ya no existe',
-  studentMissingMessage: 'Se eliminó de tu cuaderno.',
   greeting: '¡Hola, {{name}}!',
   followUp: {
     thanksToday: 'Gracias por la clase de hoy, ha sido un placer.',

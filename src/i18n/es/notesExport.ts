@@ -11,6 +11,6 @@ export const notesExport: typeof english = {
     time: 'Hora',
     minutes: 'Minutos',
     status: 'Estado',
-    errorTags: 'Etiquetas de error',
+    errorTags: 'Etiquetas de errores',
   },
 };

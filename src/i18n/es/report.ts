@@ -14,10 +14,16 @@ export const report: typeof english = {
   noLessonsTitle: 'Aún no hay nada que contar',
   noLessonsMessage: 'Escribe una nota tras la primera clase y el informe aparecerá aquí.',
   pdfListsAllTopics: 'El PDF incluye los temas de las {{lessonCount}} clases.',
-  shareImage: 'Enviar imagen',
-  sharePdf: 'Enviar PDF',
-  pdfFailed: 'No se pudo compartir el PDF. Inténtalo de nuevo.',
-  imageFailed: 'No se pudo compartir la imagen. Inténtalo de nuevo o envía el PDF.',
+  share: {
+    image: 'Enviar imagen',
+    pdf: 'Enviar PDF',
+  },
+  formats: {
+    image: 'Imagen',
+    pdf: 'PDF',
+  },
+  pdfFailed: 'No se ha podido compartir el PDF. Inténtalo de nuevo.',
+  imageFailed: 'No se ha podido compartir la imagen. Inténtalo de nuevo o envía el PDF.',
   document: {
     title: 'Informe de progreso',
     lessons_one: 'clase',

@@ -7,7 +7,7 @@ export const statement: typeof english = {
   amount: 'Importe',
   lesson: 'Clase',
   cancelledLesson: 'Clase cancelada',
-  missedLesson: 'Clase no asistida',
+  missedLesson: 'Falta de asistencia',
   package_one: 'Bono de {{count}} clase',
   package_other: 'Bono de {{count}} clases',
   total: 'Total pendiente',

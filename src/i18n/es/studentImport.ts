@@ -2,7 +2,7 @@ import type { studentImport as english } from '../en/studentImport';
 
 export const studentImport: typeof english = {
   title: 'Importar estudiantes',
-  introTitle: 'Trae tu lista contigo',
+  introTitle: '¿Ya tienes una lista?',
   introMessage: 'Elige un archivo de Excel (.xlsx) o CSV. Podrás revisar cada fila antes de añadir nada.',
   exampleTitle: 'Cómo debe ser el archivo',
   columns: {
@@ -16,7 +16,7 @@ export const studentImport: typeof english = {
   limitsHint: 'Hasta {{rowCount}} filas y {{megabytes}} MB.',
   chooseFile: 'Elegir un archivo',
   chooseAnotherFile: 'Elegir otro archivo',
-  openFailed: 'No se pudo abrir el archivo. Inténtalo de nuevo.',
+  openFailed: 'No se ha podido abrir el archivo. Inténtalo de nuevo.',
   refusedTitle: 'No se puede importar este archivo',
   fileProblems: {
     fileTooLarge: 'Ocupa más de {{megabytes}} MB. Copia solo tu lista de estudiantes en un archivo nuevo.',
@@ -46,6 +46,7 @@ export const studentImport: typeof english = {
   row: 'Fila {{rowNumber}}',
   noName: 'Sin nombre',
   noPrice: 'Sin precio',
+  unsupportedLanguage: '«{{text}}» no está disponible: los mensajes irán en español.',
   commission: '{{percent}} de comisión',
   willBeArchived: 'Se archivará',
   alreadyAdded: 'Ya está en tu cuaderno',
@@ -61,7 +62,6 @@ export const studentImport: typeof english = {
     unknownCurrency: 'La moneda de «{{text}}» no está clara. Usa un código como EUR o USD.',
     conflictingCurrency: '«{{text}}» no coincide con la columna de moneda.',
     invalidCommission: '«{{text}}» no es una comisión entre el 0 y el 100\u00a0%.',
-    unknownLanguage: '«{{text}}» no es inglés, español ni francés. Cámbialo o déjalo vacío.',
   },
   limitTitle_one: 'Queda {{count}} plaza activa',
   limitTitle_other: 'Quedan {{count}} plazas activas',
@@ -77,10 +77,10 @@ export const studentImport: typeof english = {
   import_other: 'Importar {{count}} estudiantes',
   nothingSelected: 'Nadie que importar',
   importing: 'Añadiendo estudiantes…',
-  importFailed: 'La importación no terminó y no se añadió a nadie. Inténtalo de nuevo.',
+  importFailed: 'La importación no ha terminado y no se ha añadido a nadie. Inténtalo de nuevo.',
   resultTitle_one: 'Has importado {{count}} estudiante',
   resultTitle_other: 'Has importado {{count}} estudiantes',
-  resultMessage: 'Los eventos del calendario con el nombre de alguien en activo se vinculan solos.',
+  resultMessage: 'Las clases de tu calendario se vinculan a las fichas activas por el nombre.',
   result: {
     activeCount: 'Fichas activas',
     archivedCount: 'Fichas archivadas',

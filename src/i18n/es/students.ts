@@ -19,6 +19,8 @@ export const students: typeof english = {
   creditBadge_one: 'Queda {{count}}',
   creditBadge_other: 'Quedan {{count}}',
   owesBadge: 'Debe {{amount}}',
+  unpriced_one: '{{count}} estudiante sin precio',
+  unpriced_other: '{{count}} estudiantes sin precio',
   archivedBadge: 'En el archivo',
   find: 'Buscar a mis estudiantes',
   findHint: 'A partir de las clases de tu calendario',
@@ -30,12 +32,12 @@ export const students: typeof english = {
   unarchive: 'Desarchivar',
   archived: 'Has archivado a {{name}}',
   unarchived: '{{name}} vuelve a estar en activo',
-  emptyTitle: 'Añade tu primer estudiante',
-  emptyMessage: 'Las clases de tu calendario se vinculan por el nombre.',
+  emptyTitle: 'Empieza tu lista de estudiantes',
+  emptyMessage: 'Las clases de tu calendario se vinculan a cada estudiante por su nombre.',
   emptyFilters: {
     active: {
       title: 'No hay estudiantes en activo',
-      message: 'Añade a alguien o recupéralo del archivo.',
+      message: 'Añade a alguien o recupera una ficha del archivo.',
     },
     atRisk: {
       title: 'Nadie en riesgo',
@@ -47,9 +49,9 @@ export const students: typeof english = {
     },
   },
   noMatchesMessage: 'Nadie se llama así en esta lista.',
-  searchEverywhere: 'Buscar en todo',
+  searchEverywhere: 'Buscar en todo el cuaderno',
   missingTitle: 'Esta ficha se ha eliminado',
   missingMessage: 'Puedes recuperarla restaurando una copia de seguridad.',
-  openBackups: 'Ver las copias de seguridad',
+  openBackups: 'Ver las copias',
   showMore: 'Mostrar más',
 };

@@ -3,7 +3,7 @@ import type { dailySummary as english } from '../en/dailySummary';
 export const dailySummary: typeof english = {
   title: 'Résumé du jour',
   plan: 'Au programme',
-  lastLesson: 'Dernier cours, {{date}}',
+  lastLesson: 'Dernier cours · {{date}}',
   errors: 'Erreurs à surveiller',
   moreHomework_one: 'et {{count}} autre',
   moreHomework_other: 'et {{count}} autres',

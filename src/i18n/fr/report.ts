@@ -14,9 +14,15 @@ export const report: typeof english = {
   noLessonsTitle: 'Pas encore de bilan',
   noLessonsMessage: 'Rédigez une note après votre premier cours, et le bilan apparaîtra ici.',
   pdfListsAllTopics: 'Le PDF reprend les sujets des {{lessonCount}} cours.',
-  shareImage: 'Envoyer l’image',
-  sharePdf: 'Envoyer le PDF',
-  pdfFailed: 'Impossible de partager le PDF. Réessayez.',
+  share: {
+    image: 'Envoyer l’image',
+    pdf: 'Envoyer le PDF',
+  },
+  formats: {
+    image: 'Image',
+    pdf: 'PDF',
+  },
+  pdfFailed: 'Impossible de partager le PDF. Veuillez réessayer.',
   imageFailed: 'Impossible de partager l’image. Réessayez ou envoyez le PDF.',
   document: {
     title: 'Bilan de progression',

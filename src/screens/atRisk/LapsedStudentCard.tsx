@@ -102,5 +102,5 @@ export const LapsedStudentCard = observer(function LapsedStudentCard({
 
 const styles = StyleSheet.create({
   card: { paddingTop: spacing.xs, gap: spacing.xs },
-  actions: { marginTop: spacing.xs },
+  actions: { marginTop: spacing.sm },
 });

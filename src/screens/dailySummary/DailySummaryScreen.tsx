@@ -1,5 +1,4 @@
 import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
-import FileText from 'lucide-react-native/icons/file-text';
 import Plus from 'lucide-react-native/icons/plus';
 import Printer from 'lucide-react-native/icons/printer';
 import { observer } from 'mobx-react-lite';
@@ -21,6 +20,7 @@ import { QueryView } from '../../ui/QueryView';
 import { Screen, ScreenScrollView } from '../../ui/Screen';
 import { LargeTitle } from '../../ui/ScreenHeader';
 import { Text } from '../../ui/Text';
+import { ShareButton } from '../report/ShareButton';
 import { SummaryLessonCard } from './SummaryLessonCard';
 
 export const DailySummaryScreen = observer(function DailySummaryScreen({
@@ -87,12 +87,10 @@ export const DailySummaryScreen = observer(function DailySummaryScreen({
               onPress={() => printSummary.run(query.data)}
               shouldFill
             />
-            <Button
-              label={t('report.sharePdf')}
-              icon={FileText}
+            <ShareButton
+              format="pdf"
               isBusy={shareSummary.isRunning}
               onPress={() => shareSummary.run(query.data)}
-              shouldFill
             />
           </>
         )

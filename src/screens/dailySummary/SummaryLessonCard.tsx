@@ -1,22 +1,40 @@
 import { useNavigation } from '@react-navigation/native';
-import BookOpen from 'lucide-react-native/icons/book-open';
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import ListChecks from 'lucide-react-native/icons/list-checks';
-import Target from 'lucide-react-native/icons/target';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import type { FormattedDailySummary } from '../../documents/formatDailySummary';
+import type { FormattedDailySummary, SummaryPoint } from '../../documents/formatDailySummary';
 import { Avatar } from '../../ui/Avatar';
+import { Badge } from '../../ui/Badge';
 import { ListCard } from '../../ui/Card';
 import { FieldLabel } from '../../ui/FieldLabel';
 import { ListRow } from '../../ui/ListRow';
-import { Column } from '../../ui/Stack';
+import { Column, Row } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 import { spacing } from '../../ui/theme/tokens';
+import { NOTE_FIELD_ICONS } from '../note/noteFieldIcons';
 
-const POINT_ICONS = { plan: Target, covered: BookOpen, homework: ListChecks, errors: CircleAlert };
 const MAX_POINT_LINE_COUNT = 8;
+
+function SummaryPointView({ field, label, text, tagLabels }: SummaryPoint): ReactElement {
+  return (
+    <Column accessible gap="xs">
+      <FieldLabel
+        label={label}
+        icon={NOTE_FIELD_ICONS[field]}
+        color={field === 'planText' ? 'accent' : 'textSecondary'}
+      />
+      {tagLabels ? (
+        <Row shouldWrap gap="xs">
+          {tagLabels.map((tagLabel) => (
+            <Badge key={tagLabel} label={tagLabel} tone="danger" />
+          ))}
+        </Row>
+      ) : (
+        <Text numberOfLines={MAX_POINT_LINE_COUNT}>{text}</Text>
+      )}
+    </Column>
+  );
+}
 
 export function SummaryLessonCard({
   lesson,
@@ -36,17 +54,8 @@ export function SummaryLessonCard({
         onPress={() => navigation.navigate('Briefing', { lessonId: lesson.id })}
       />
       <Column gap="md" style={styles.points}>
-        {points.map(({ kind, label, text }) => (
-          <Column key={kind} accessible gap="xs">
-            <FieldLabel
-              label={label}
-              icon={POINT_ICONS[kind]}
-              color={kind === 'plan' ? 'accent' : 'textSecondary'}
-            />
-            <Text color={kind === 'errors' ? 'danger' : 'text'} numberOfLines={MAX_POINT_LINE_COUNT}>
-              {text}
-            </Text>
-          </Column>
+        {points.map((point) => (
+          <SummaryPointView key={point.field} {...point} />
         ))}
         {points.length === 0 && <Text color="textSecondary">{t('dailySummary.noPoints')}</Text>}
       </Column>

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { LANGUAGES, type Language } from '../../domain/language';
 import { SegmentedControl } from '../../ui/SegmentedControl';
 
@@ -13,5 +14,12 @@ interface LanguageSwitchProps {
 /** Chooses the language of something that a student receives. */
 export function LanguageSwitch(props: LanguageSwitchProps): ReactElement {
   const { t } = useTranslation();
-  return <SegmentedControl label={t('messages.language')} options={OPTIONS} {...props} />;
+  return (
+    <View style={styles.container}>
+      <SegmentedControl label={t('messages.language')} options={OPTIONS} {...props} />
+    </View>
+  );
 }
+
+// In a wrapping Row, the switch shares the spare width, and fills a line that it has to itself.
+const styles = StyleSheet.create({ container: { flexGrow: 1 } });

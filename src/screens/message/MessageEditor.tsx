@@ -129,7 +129,7 @@ export const MessageEditor = observer(function MessageEditor({
 });
 
 const styles = StyleSheet.create({
-  recipient: { flexGrow: 1, flexBasis: 170 },
+  recipient: { flexGrow: 4, flexBasis: 170 },
   name: { flex: 1, minWidth: 0 },
   fill: { flexGrow: 1 },
   input: { flexGrow: 1, minHeight: 240, lineHeight: typography.body.lineHeight },

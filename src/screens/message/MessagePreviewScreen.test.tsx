@@ -30,7 +30,7 @@ test('keeps the edits of a language across a switch', async () => {
   await typeText('Message', 'Coucou');
 
   await pressByRole('radio', 'ES');
-  await screen.findByText(/Your edits are kept under FR/);
+  await screen.findByText(/Your edits are kept in FR/);
   await pressByRole('radio', 'FR');
   await pressButton('Share');
 

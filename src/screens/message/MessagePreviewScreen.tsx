@@ -9,10 +9,10 @@ import { useStores } from '../../stores/useStores';
 import { EmptyState } from '../../ui/EmptyState';
 import { QueryView } from '../../ui/QueryView';
 import { Screen, ScreenScrollView } from '../../ui/Screen';
+import { DeletedStudentState } from '../students/DeletedStudentState';
 import { MessageEditor } from './MessageEditor';
-import { MissingStudentState } from './MissingStudentState';
 
-function hasNothingToSay({ content }: MessageData): boolean {
+function isReminderWithoutDebt({ content }: MessageData): boolean {
   return content.kind === 'paymentReminder' && content.statement.items.length === 0;
 }
 
@@ -27,7 +27,7 @@ export const MessagePreviewScreen = observer(function MessagePreviewScreen({
   const query = useRetainedQuery(useLiveQuery(findMessageData, { request, nowMs }));
   const header = { navigationButton: 'close', title: t(`messages.titles.${request.kind}`) } as const;
 
-  if (query.status === 'ready' && query.data && !hasNothingToSay(query.data)) {
+  if (query.status === 'ready' && query.data && !isReminderWithoutDebt(query.data)) {
     return (
       <MessageEditor
         key={`${query.data.student.id} ${query.data.content.kind}`}
@@ -49,12 +49,12 @@ export const MessagePreviewScreen = observer(function MessagePreviewScreen({
     }
     return request.kind === 'followUp' ? (
       <EmptyState
-        illustration="calendar"
+        illustration="search"
         title={t('common.lessonMissingTitle')}
         message={t('common.lessonMissingMessage')}
       />
     ) : (
-      <MissingStudentState />
+      <DeletedStudentState />
     );
   }
 

@@ -128,7 +128,7 @@ export function ReportRangeButton(props: ReportRangeButtonProps): ReactElement {
 
 const useStyles = createStylesHook(({ colors }) => ({
   button: {
-    flexGrow: 1,
+    flexGrow: 4,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,

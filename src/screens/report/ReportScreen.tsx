@@ -1,6 +1,4 @@
 import type { StaticScreenProps } from '@react-navigation/native';
-import FileText from 'lucide-react-native/icons/file-text';
-import ImageIcon from 'lucide-react-native/icons/image';
 import { observer } from 'mobx-react-lite';
 import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -14,16 +12,16 @@ import type { Language } from '../../domain/language';
 import { useAsyncAction } from '../../stores/useAsyncAction';
 import { useLiveQuery } from '../../stores/useLiveQuery';
 import { useStores } from '../../stores/useStores';
-import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
 import { QueryView } from '../../ui/QueryView';
 import { Screen, ScreenScrollView } from '../../ui/Screen';
 import { Row } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 import { LanguageSwitch } from '../message/LanguageSwitch';
-import { MissingStudentState } from '../message/MissingStudentState';
+import { DeletedStudentState } from '../students/DeletedStudentState';
 import { MAX_IMAGE_TOPIC_COUNT, ReportCard } from './ReportCard';
 import { getTrailingMonthsRange, ReportRangeButton } from './ReportRangeButton';
+import { ShareButton } from './ShareButton';
 
 const DEFAULT_MONTH_COUNT = 3;
 
@@ -95,27 +93,22 @@ export const ReportScreen = observer(function ReportScreen({
       footer={
         !!report?.lessonCount && (
           <>
-            <Button
-              label={t('report.shareImage')}
-              icon={ImageIcon}
-              variant="secondary"
+            <ShareButton
+              format="image"
               isBusy={shareReportImage.isRunning}
               onPress={() => shareReportImage.run(report)}
-              shouldFill
             />
-            <Button
-              label={t('report.sharePdf')}
-              icon={FileText}
+            <ShareButton
+              format="pdf"
               isBusy={shareReportPdf.isRunning}
               onPress={() => shareReportPdf.run(report)}
-              shouldFill
             />
           </>
         )
       }
     >
       <ScreenScrollView>
-        <QueryView query={query}>{(data) => (data ? renderReport(data) : <MissingStudentState />)}</QueryView>
+        <QueryView query={query}>{(data) => (data ? renderReport(data) : <DeletedStudentState />)}</QueryView>
       </ScreenScrollView>
     </Screen>
   );

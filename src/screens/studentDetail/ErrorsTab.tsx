@@ -14,6 +14,7 @@ import { getErrorTrend } from '../../domain/errorTrend';
 import { getErrorTagLabel } from '../../i18n/getErrorTagLabel';
 import { useLiveQuery } from '../../stores/useLiveQuery';
 import { useStores } from '../../stores/useStores';
+import { Badge } from '../../ui/Badge';
 import { Card } from '../../ui/Card';
 import { EmptyState } from '../../ui/EmptyState';
 import { FieldLabel } from '../../ui/FieldLabel';
@@ -53,17 +54,24 @@ function ErrorRow(props: ErrorFrequency & Omit<ErrorFrequencies, 'frequencies'>)
   );
 }
 
+function ResolvedErrorsCard({ frequencies }: { frequencies: ErrorFrequency[] }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Card>
+      <Text role="heading" variant="bodyStrong">
+        {t('studentDetail.resolvedErrors')}
+      </Text>
+      <Row shouldWrap gap="xs">
+        {frequencies.map(({ errorTag }) => (
+          <Badge key={errorTag.id} label={getErrorTagLabel(t, errorTag)} tone="accent" />
+        ))}
+      </Row>
+    </Card>
+  );
+}
+
 function ErrorChart({ frequencies, lessonCount, previousLessonCount }: ErrorFrequencies): ReactElement {
   const { t } = useTranslation();
-  if (frequencies.length === 0)
-    return (
-      <EmptyState
-        illustration="chart"
-        title={t('studentDetail.errorsEmptyTitle')}
-        message={t('studentDetail.errorsEmptyMessage')}
-      />
-    );
-
   return (
     <Card style={styles.card}>
       <Column>
@@ -88,9 +96,30 @@ function ErrorChart({ frequencies, lessonCount, previousLessonCount }: ErrorFreq
   );
 }
 
+function ErrorCards({ frequencies, ...lessonCounts }: ErrorFrequencies): ReactElement {
+  const { t } = useTranslation();
+  if (frequencies.length === 0)
+    return (
+      <EmptyState
+        illustration="chart"
+        title={t('studentDetail.errorsEmptyTitle')}
+        message={t('studentDetail.errorsEmptyMessage')}
+      />
+    );
+
+  const recentFrequencies = frequencies.filter(({ count }) => count > 0);
+  const resolvedFrequencies = frequencies.filter(({ count }) => count === 0);
+  return (
+    <>
+      {recentFrequencies.length > 0 && <ErrorChart frequencies={recentFrequencies} {...lessonCounts} />}
+      {resolvedFrequencies.length > 0 && <ResolvedErrorsCard frequencies={resolvedFrequencies} />}
+    </>
+  );
+}
+
 export const ErrorsTab = observer(function ErrorsTab({ studentId }: { studentId: string }): ReactElement {
   const query = useLiveQuery(getErrorFrequencies, { studentId, nowMs: useStores().clock.minuteStartMs });
-  return <QueryView query={query}>{(errorFrequencies) => <ErrorChart {...errorFrequencies} />}</QueryView>;
+  return <QueryView query={query}>{(errorFrequencies) => <ErrorCards {...errorFrequencies} />}</QueryView>;
 });
 
 const styles = StyleSheet.create({

@@ -25,7 +25,7 @@ export const HomeworkTab = observer(function HomeworkTab({ studentId }: { studen
     return (
       <Fragment key={state}>
         <SectionHeading title={t(`studentDetail.homeworkStates.${state}`)} />
-        <ListCard>
+        <ListCard hasTransitions>
           {items.map((item) => (
             <HomeworkRow
               key={item.lessonId}

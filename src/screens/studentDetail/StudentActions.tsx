@@ -1,20 +1,20 @@
 import { useNavigation } from '@react-navigation/native';
 import Archive from 'lucide-react-native/icons/archive';
 import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
-import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
-import Download from 'lucide-react-native/icons/download';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import FileText from 'lucide-react-native/icons/file-text';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Pencil from 'lucide-react-native/icons/pencil';
+import Plus from 'lucide-react-native/icons/plus';
 import Send from 'lucide-react-native/icons/send';
+import Share from 'lucide-react-native/icons/share';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
 import type { StudentOverview } from '../../database/studentOverview';
 import { ActionSheet, type SheetAction } from '../../ui/ActionSheet';
 import { Button } from '../../ui/Button';
 import { IconButton } from '../../ui/IconButton';
+import { useIsNarrowerThan } from '../../ui/useIsNarrowerThan';
 import { useExportNotes } from '../notesExport/useExportNotes';
 import { useArchiveStudent } from '../students/useArchiveStudent';
 
@@ -38,7 +38,7 @@ function useMenuActions({ overview, hasNextLesson }: StudentActionsProps): Sheet
   const actions: (SheetAction | false)[] = [
     !isArchived && {
       label: t('studentDetail.addLesson'),
-      icon: CalendarPlus,
+      icon: Plus,
       onPress: () => navigation.navigate('LessonForm', { studentId }),
     },
     latestNoteLessonId !== null && {
@@ -54,7 +54,7 @@ function useMenuActions({ overview, hasNextLesson }: StudentActionsProps): Sheet
         icon: MessageCircle,
         onPress: () => navigation.navigate('MessagePreview', { kind: 'winBack', studentId }),
       },
-    { label: t('studentDetail.exportNotes'), icon: Download, onPress: () => exportAction.run(studentId) },
+    { label: t('studentDetail.exportNotes'), icon: Share, onPress: () => exportAction.run(studentId) },
     {
       label: t(isArchived ? 'students.unarchive' : 'students.archive'),
       subtitle: isArchived ? undefined : t('students.archiveHint'),
@@ -70,7 +70,7 @@ export function StudentActions(props: StudentActionsProps): ReactElement {
   const { id: studentId, name } = props.overview.student;
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { width, fontScale } = useWindowDimensions();
+  const isCompact = useIsNarrowerThan(MIN_LABELLED_WIDTH);
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const menuActions = useMenuActions(props);
   const reportProps = {
@@ -82,11 +82,7 @@ export function StudentActions(props: StudentActionsProps): ReactElement {
 
   return (
     <>
-      {width / fontScale < MIN_LABELLED_WIDTH ? (
-        <IconButton {...reportProps} />
-      ) : (
-        <Button {...reportProps} size="medium" />
-      )}
+      {isCompact ? <IconButton {...reportProps} /> : <Button {...reportProps} size="medium" />}
       <IconButton
         icon={Pencil}
         label={t('common.edit')}

@@ -1,6 +1,13 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { insertLesson, insertNote, insertStudent } from '../../../test/builders';
-import { createScreenTestContext, pressButton, pressByRole, renderApp } from '../../../test/renderApp';
+import { insertLesson, insertNote, insertPriceRecord, insertStudent, listRows } from '../../../test/builders';
+import {
+  createScreenTestContext,
+  pressButton,
+  pressByRole,
+  renderApp,
+  typeText,
+} from '../../../test/renderApp';
+import { priceRecords } from '../../database/schema/money';
 import { countActiveStudents } from '../../database/students';
 import { navigationRef } from '../../navigation/navigationRef';
 
@@ -56,13 +63,55 @@ test('moves ticked homework to Done', async () => {
   expect(await screen.findByRole('heading', { name: 'Done' })).toBeOnTheScreen();
 });
 
-test('shows an error that stopped as falling', async () => {
+test('shows an error that became rarer as falling', async () => {
+  for (const day of [1, 2]) await insertHeldLesson(`2027-01-0${day}`, { errorTagIds: ['articles'] });
+  for (const day of [3, 4, 5, 6]) await insertHeldLesson(`2027-01-0${day}`, {});
+
+  await renderApp(context, 'StudentDetail', { studentId, tab: 'errors' });
+
+  expect(await screen.findByText('Falling')).toBeOnTheScreen();
+});
+
+test('shows an ended lesson that is still scheduled as to confirm', async () => {
+  await insertLesson(context.database, { studentId, start: '2027-01-05T10:00' });
+
+  await renderApp(context, 'StudentDetail', { studentId });
+
+  expect(await screen.findByRole('button', { name: 'To confirm' })).toBeOnTheScreen();
+});
+
+test('lists an error that stopped apart from the chart', async () => {
   await insertHeldLesson('2027-01-01', { errorTagIds: ['articles'] });
   for (const day of [2, 3, 4, 5, 6]) await insertHeldLesson(`2027-01-0${day}`, {});
 
   await renderApp(context, 'StudentDetail', { studentId, tab: 'errors' });
 
-  expect(await screen.findByText('Falling')).toBeOnTheScreen();
+  expect(await screen.findByRole('heading', { name: 'No longer coming up' })).toBeOnTheScreen();
+});
+
+test('applies the first price of a platform student from the first lesson', async () => {
+  await insertPriceRecord(context.database, { studentId, platform: 'preply', priceMinorUnits: null });
+  await insertHeldLesson('2027-01-05', {});
+  await renderApp(context, 'StudentDetail', { studentId });
+
+  await pressButton('Set a price');
+  await typeText('Price per lesson', '25');
+  await pressButton('Save');
+
+  await screen.findByText(/€25 a lesson/);
+  expect(await listRows(context.database, priceRecords)).toMatchObject([
+    { platform: 'preply', priceMinorUnits: 2500, effectiveFromDate: null },
+  ]);
+});
+
+test('opens what the student owes', async () => {
+  await insertPriceRecord(context.database, { studentId, platform: 'private', priceMinorUnits: 3000 });
+  await insertHeldLesson('2027-01-05', {});
+  await renderApp(context, 'StudentDetail', { studentId });
+
+  await pressButton('Owes €30.00');
+
+  expect(navigationRef.getCurrentRoute()).toMatchObject({ name: 'Unpaid', params: { studentId } });
 });
 
 test('undoes archiving even with more than five active students', async () => {

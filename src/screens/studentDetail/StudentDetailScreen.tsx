@@ -8,15 +8,16 @@ import { getTimeline, TIMELINE_PAGE_SIZE } from '../../database/timeline';
 import { useLiveQuery } from '../../stores/useLiveQuery';
 import { useStores } from '../../stores/useStores';
 import { QueryView } from '../../ui/QueryView';
-import { Screen, ScreenList } from '../../ui/Screen';
+import { Screen, ScreenList, ScreenScrollView } from '../../ui/Screen';
 import { SegmentedControl } from '../../ui/SegmentedControl';
 import { spacing } from '../../ui/theme/tokens';
 import { PackageTab } from '../packages/PackageTab';
 import { PricesTab } from '../prices/PricesTab';
-import { DeletedStudentState } from '../students/StudentsEmptyStates';
+import { DeletedStudentState } from '../students/DeletedStudentState';
 import { ErrorsTab } from './ErrorsTab';
 import { HomeworkTab } from './HomeworkTab';
 import { StudentActions } from './StudentActions';
+import { StudentNotices } from './StudentNotices';
 import { StudentSummary } from './StudentSummary';
 import { EmptyTimeline, NextLessonRow, TimelineRow } from './TimelineRows';
 
@@ -66,7 +67,9 @@ export const StudentDetailScreen = observer(function StudentDetailScreen({
       <QueryView query={overviewQuery}>
         {(overview) =>
           overview === null ? (
-            <DeletedStudentState />
+            <ScreenScrollView>
+              <DeletedStudentState />
+            </ScreenScrollView>
           ) : (
             <ScreenList
               data={timeline?.entries ?? []}
@@ -77,6 +80,7 @@ export const StudentDetailScreen = observer(function StudentDetailScreen({
               ListHeaderComponent={
                 <>
                   <StudentSummary overview={overview} />
+                  <StudentNotices overview={overview} />
                   {tabControl}
                   {timeline?.nextLesson && <NextLessonRow lesson={timeline.nextLesson} />}
                 </>

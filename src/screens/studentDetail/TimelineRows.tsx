@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import ListChecks from 'lucide-react-native/icons/list-checks';
+import Plus from 'lucide-react-native/icons/plus';
 import { observer } from 'mobx-react-lite';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -21,6 +20,7 @@ import { Column, Row } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 import { spacing } from '../../ui/theme/tokens';
 import { Touchable } from '../../ui/Touchable';
+import { NOTE_FIELD_ICONS } from '../note/noteFieldIcons';
 import { IconLine } from '../students/IconLine';
 
 const MAX_DAYS_WITHOUT_YEAR = 300;
@@ -98,7 +98,7 @@ function StatusLine({ entry }: { entry: TimelineEntry }): ReactElement {
   return (
     <Row shouldWrap>
       <Text color="textSecondary" style={styles.status}>
-        {t(`common.lessonStatus.${status}`)}
+        {status === 'scheduled' ? t('studentDetail.toConfirm') : t(`common.lessonStatus.${status}`)}
       </Text>
       {(isMissed || isFree) && <Badge label={t(isCharged ? 'common.charged' : 'common.notCharged')} />}
       {!isMissed && !isNoteResolved && <Badge label={t('studentDetail.needsNote')} tone="warning" />}
@@ -120,7 +120,7 @@ export function TimelineRow({ entry }: { entry: TimelineEntry }): ReactElement {
       >
         {!isStatusImplied && <StatusLine entry={entry} />}
         {!!previewText && <Text numberOfLines={4}>{previewText}</Text>}
-        {!!homeworkText && <IconLine icon={ListChecks} text={homeworkText} />}
+        {!!homeworkText && <IconLine icon={NOTE_FIELD_ICONS.homeworkText} text={homeworkText} />}
         {errorTags.length > 0 && (
           <Row shouldWrap gap="xs">
             {errorTags.map((errorTag) => (
@@ -143,7 +143,7 @@ export function EmptyTimeline({ studentId }: { studentId: string }): ReactElemen
       message={t('studentDetail.timelineEmptyMessage')}
       action={{
         label: t('studentDetail.addLesson'),
-        icon: CalendarPlus,
+        icon: Plus,
         onPress: () => navigation.navigate('LessonForm', { studentId }),
       }}
     />

@@ -6,6 +6,7 @@ import type { Student } from '../../database/schema/students';
 import { useAsyncAction } from '../../stores/useAsyncAction';
 import { useStores } from '../../stores/useStores';
 import { Button } from '../../ui/Button';
+import { formatDeleteMessage } from './formatDeleteMessage';
 
 interface DeleteStudentButtonProps {
   student: Student;
@@ -20,25 +21,23 @@ export function DeleteStudentButton({
   const { backups, database, services, toasts } = useStores();
 
   const deleteAction = useAsyncAction(async () => {
-    const counts = await database.read((handle) => countStudentRecords(handle, { studentId }));
-    const isConfirmed = await services.dialogs.requestConfirmation({
-      title: t('studentForm.deleteTitle', { name }),
-      message: t('studentForm.deleteMessage', {
-        lessons: t('common.lessonCount', { count: counts.lessonCount }),
-        notes: t('common.noteCount', { count: counts.noteCount }),
-        packages: t('studentForm.packageCount', { count: counts.packageCount }),
-      }),
-      confirmLabel: t('common.delete'),
-      cancelLabel: t('common.cancel'),
-      isDestructive: true,
-    });
-    if (!isConfirmed) return;
-
     await backups.createSafetyBackup();
     await database.write((handle) => deleteStudent(handle, { studentId }));
     toasts.showSuccess(t('studentForm.deleted', { name }));
     onDeleted();
   }, t('studentForm.deleteFailed'));
+
+  const confirmAction = useAsyncAction(async () => {
+    const counts = await database.read((handle) => countStudentRecords(handle, { studentId }));
+    const isConfirmed = await services.dialogs.requestConfirmation({
+      title: t('studentForm.deleteTitle', { name }),
+      message: formatDeleteMessage(counts, t),
+      confirmLabel: t('common.delete'),
+      cancelLabel: t('common.cancel'),
+      isDestructive: true,
+    });
+    if (isConfirmed) await deleteAction.run();
+  });
 
   return (
     <Button
@@ -46,7 +45,7 @@ export function DeleteStudentButton({
       icon={Trash}
       variant="danger"
       isBusy={deleteAction.isRunning}
-      onPress={deleteAction.run}
+      onPress={confirmAction.run}
     />
   );
 }

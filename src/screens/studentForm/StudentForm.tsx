@@ -106,9 +106,9 @@ export const StudentForm = observer(function StudentForm(props: StudentFormProps
         <SectionHeading title={t('studentForm.priceSection')} />
         <Card>
           <PriceFields control={control} />
-          {hasPrice && (
+          {student && (
             <Text variant="caption" color="textSecondary">
-              {t('studentForm.priceChangeHint')}
+              {t(hasPrice ? 'studentForm.priceChangeHint' : 'studentForm.firstPriceHint')}
             </Text>
           )}
         </Card>

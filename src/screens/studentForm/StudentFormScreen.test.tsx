@@ -120,7 +120,7 @@ describe('editing', () => {
   test('counts the records that a deletion removes', async () => {
     await pressButton('Delete student');
 
-    expect(await screen.findByText(/deletes 2 lessons, 1 note and 0 packages/)).toBeOnTheScreen();
+    expect(await screen.findByText(/deletes 2 lessons and 1 note,/)).toBeOnTheScreen();
   });
 
   test('deletes the student after a safety backup', async () => {

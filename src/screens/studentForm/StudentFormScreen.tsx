@@ -6,8 +6,8 @@ import { useLiveQuery } from '../../stores/useLiveQuery';
 import { useRetainedQuery } from '../../stores/useRetainedQuery';
 import { useStores } from '../../stores/useStores';
 import { QueryView } from '../../ui/QueryView';
-import { Screen } from '../../ui/Screen';
-import { DeletedStudentState } from '../students/StudentsEmptyStates';
+import { Screen, ScreenScrollView } from '../../ui/Screen';
+import { DeletedStudentState } from '../students/DeletedStudentState';
 import { StudentForm } from './StudentForm';
 
 const EditStudentForm = observer(function EditStudentForm({
@@ -21,7 +21,9 @@ const EditStudentForm = observer(function EditStudentForm({
   if (query.data) return <StudentForm {...query.data} />;
   return (
     <Screen header={{ navigationButton: 'close' }}>
-      <QueryView query={query}>{() => <DeletedStudentState />}</QueryView>
+      <ScreenScrollView>
+        <QueryView query={query}>{() => <DeletedStudentState />}</QueryView>
+      </ScreenScrollView>
     </Screen>
   );
 });

@@ -19,7 +19,7 @@ export const ExampleSheet = observer(function ExampleSheet(): ReactElement {
   const { formatNumber, formatPercent } = useFormatters();
   const exampleCells = {
     name: ['Ana Silva', 'Leo Marín'],
-    price: [formatNumber(30), formatNumber(22.5)],
+    price: [formatNumber(30), formatNumber(25)],
     commission: [formatPercent(2000), formatPercent(0)],
     language: [LANGUAGE_NAMES.en, LANGUAGE_NAMES.es],
   };

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import Lock from 'lucide-react-native/icons/lock';
+import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FREE_ACTIVE_STUDENT_LIMIT } from '../../domain/studentLimit';
@@ -21,7 +21,7 @@ export function ImportLimitCards({ selection, availableSlotCount }: ImportLimitC
   return (
     <>
       <Banner
-        icon={Lock}
+        icon={LockKeyhole}
         title={
           hasSlots
             ? t('studentImport.limitTitle', { count: availableSlotCount })

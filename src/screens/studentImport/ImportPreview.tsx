@@ -15,11 +15,11 @@ import { Button } from '../../ui/Button';
 import { ListCardItem } from '../../ui/Card';
 import { Chip } from '../../ui/Chip';
 import { IconButton } from '../../ui/IconButton';
+import { useRunWithProgress } from '../../ui/ProgressOverlay';
 import { Screen, ScreenList } from '../../ui/Screen';
 import { Column, Row } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 import { ImportLimitCards } from './ImportLimitCards';
-import { ImportProgress } from './ImportProgress';
 import type { ImportCounts } from './ImportResult';
 import { ImportRow, type PreviewRow } from './ImportRow';
 import { useImportSelection } from './useImportSelection';
@@ -42,7 +42,7 @@ export const ImportPreview = observer(function ImportPreview(props: ImportPrevie
   const { database, purchase, settings, services } = useStores();
   const { isUnlocked } = purchase;
   const [selectedGroupName, setSelectedGroupName] = useState<GroupName | null>(null);
-  const [progressFraction, setProgressFraction] = useState(0);
+  const runWithProgress = useRunWithProgress();
 
   const { newStudents, duplicateRows } = useMemo(
     () =>
@@ -75,10 +75,12 @@ export const ImportPreview = observer(function ImportPreview(props: ImportPrevie
         : convertToNewStudent(student, { defaultLanguage: settings.language, isArchived });
     });
     const nowMs = services.clock.getNowMs();
-    setProgressFraction(0);
-    await database.write((handle) =>
-      importStudents(handle, { students, isUnlocked, nowMs, onProgress: setProgressFraction }),
-    );
+    await runWithProgress((showProgress) => {
+      const onProgress = (fraction: number): void =>
+        showProgress({ label: t('studentImport.importing'), fraction });
+      onProgress(0);
+      return database.write((handle) => importStudents(handle, { students, isUnlocked, nowMs, onProgress }));
+    });
     services.haptics.playFeedback('success');
 
     const skippedCount = newStudents.length - students.length;
@@ -94,14 +96,6 @@ export const ImportPreview = observer(function ImportPreview(props: ImportPrevie
 
   const submitOnce = useSingleSubmit();
   const runImport = useAsyncAction(() => submitOnce(importSelection), t('studentImport.importFailed'));
-
-  if (runImport.isRunning) {
-    return (
-      <Screen header={{ title: t('studentImport.title') }}>
-        <ImportProgress label={t('studentImport.importing')} fraction={progressFraction} />
-      </Screen>
-    );
-  }
 
   const listHeader = (
     <>

@@ -38,6 +38,12 @@ test('stores a price with a commission as a platform price', async () => {
   ]);
 });
 
+test('says that an unsupported language falls back to the interface language', async () => {
+  await previewFile('name,language\nLena,German');
+
+  expect(await screen.findByRole('checkbox', { name: /messages will be in English/ })).toBeChecked();
+});
+
 test('adds neither an existing student nor a repeated row', async () => {
   const context = await previewFile('name\nlucia ORTEGA\nTom\ntom', ['Lucía Ortega']);
 

@@ -34,10 +34,10 @@ export function describeFileProblem(
   }
 }
 
-/** The values of a valid row, as they were read. */
+/** The values of a valid row, as they were read. An unsupported language falls back to the language of `t`. */
 export function describeStudent(student: ParsedStudent, t: Translate, formatters: Formatters): string {
   const { priceMinorUnits, currencyCode, commissionBasisPoints, platform, language } = student;
-  return [
+  const valuesText = [
     priceMinorUnits === null
       ? t('studentImport.noPrice')
       : formatters.formatMoney({ amountMinorUnits: priceMinorUnits, currencyCode }),
@@ -48,6 +48,9 @@ export function describeStudent(student: ParsedStudent, t: Translate, formatters
   ]
     .filter(Boolean)
     .join(' · ');
+  return student.unsupportedLanguageText === undefined
+    ? valuesText
+    : `${valuesText}\n${t('studentImport.unsupportedLanguage', { text: student.unsupportedLanguageText })}`;
 }
 
 export function describeSkippedRow(row: DuplicateRow | InvalidRow, t: Translate): string {

@@ -5,7 +5,6 @@ import { useTranslation } from 'react-i18next';
 import type { StudentFilter } from '../../database/studentList';
 import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
-import { ScreenScrollView } from '../../ui/Screen';
 import { Column } from '../../ui/Stack';
 
 export function FirstStudentState(): ReactElement {
@@ -55,30 +54,18 @@ export function NoStudentsState({
       />
     );
 
+  // The wrapper does not grow, which keeps the message near the top and above the keyboard.
   return (
-    <EmptyState
-      illustration="search"
-      title={t('common.noMatches')}
-      message={t('students.noMatchesMessage')}
-      action={{
-        label: t('students.searchEverywhere'),
-        onPress: () => navigation.navigate('Search', { initialText: searchText }),
-      }}
-    />
-  );
-}
-
-export function DeletedStudentState(): ReactElement {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
-  return (
-    <ScreenScrollView>
+    <Column>
       <EmptyState
-        illustration="students"
-        title={t('students.missingTitle')}
-        message={t('students.missingMessage')}
-        action={{ label: t('students.openBackups'), onPress: () => navigation.navigate('Backups') }}
+        illustration="search"
+        title={t('common.noMatches')}
+        message={t('students.noMatchesMessage')}
+        action={{
+          label: t('students.searchEverywhere'),
+          onPress: () => navigation.navigate('Search', { initialText: searchText }),
+        }}
       />
-    </ScreenScrollView>
+    </Column>
   );
 }

@@ -26,6 +26,7 @@ import { StudentLimitBadge } from './StudentLimitBadge';
 import { StudentRow } from './StudentRow';
 import { FirstStudentState, NoStudentsState } from './StudentsEmptyStates';
 import { StudentsMenu } from './StudentsMenu';
+import { UnpricedStudentsNotice } from './UnpricedStudentsNotice';
 
 interface StudentListViewProps {
   studentList: StudentList;
@@ -64,6 +65,7 @@ function StudentListView({ studentList, onChangeFilter }: StudentListViewProps):
                   />
                 ))}
               </Row>
+              {filter === 'active' && searchText === '' && <UnpricedStudentsNotice />}
             </>
           )}
         </>
