@@ -42,8 +42,14 @@ export async function listPackageUsages(
   return rows.map((row) => row.usage);
 }
 
-/** Of `studentIds`, those who have paid for a lesson separately, or taken several, since their last package lesson. */
-async function listPerLessonStudentIds(handle: DatabaseHandle, studentIds: string[]): Promise<string[]> {
+/** The students with no credit who have paid for a lesson separately, or taken several, since their last credit. */
+export async function listPerLessonStudentIds(
+  handle: DatabaseHandle,
+  balances: PackageBalance[],
+): Promise<string[]> {
+  const studentIds = balances
+    .filter((balance) => balance.remainingLessonCount === 0)
+    .map((balance) => balance.studentId);
   if (studentIds.length === 0) return [];
   const rows = await handle.values<[string]>(sql`
     select students.id from students
@@ -66,10 +72,7 @@ export async function listPackageBalances(
   parameters: { studentIds: string[] },
 ): Promise<PackageBalance[]> {
   const balances = calculatePackageBalances(await listPackageUsages(handle, parameters));
-  const perLessonStudentIds = await listPerLessonStudentIds(
-    handle,
-    balances.filter((balance) => balance.remainingLessonCount === 0).map((balance) => balance.studentId),
-  );
+  const perLessonStudentIds = await listPerLessonStudentIds(handle, balances);
   return balances.filter((balance) => !perLessonStudentIds.includes(balance.studentId));
 }
 

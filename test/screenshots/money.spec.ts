@@ -145,7 +145,7 @@ captureScreens(
     await pressButton(t('onboarding.calendar.allow'));
     await pressButton(t('common.continue'));
     await pressButton(t('common.continue'));
-    await pressButton(t('findStudents.add', { count: 30 }));
+    await pressButton(t('findStudents.add', { count: 31 }));
     await pressButton(t('onboarding.notifications.allow'));
     await page.getByRole('button', { name: t('common.menu') }).waitFor();
     await openDrawerScreen('Earnings');
@@ -164,3 +164,18 @@ captureScreens(
     await captureScreen('earnings-partly-priced');
   },
 );
+
+captureScreens('paying per lesson', {}, async ({ page, t, captureScreen, pressButton, openRoute }) => {
+  await openRoute('PackageForm', { studentId: 'tom', packageId: 'tom-package1' });
+  await page.getByLabel(t('packages.initialUsedCount')).fill('1');
+  await pressButton(t('common.save'));
+  await page.getByText(t('packages.saved')).waitFor();
+  await page.evaluate(() => window.previewServices.clock.setTime(Date.parse('2027-02-03T09:00')));
+  await openRoute('EarningsLessons', { startDate: '2027-01-12', endDate: '2027-02-02', studentId: 'tom' });
+  await pressButton(t('earnings.confirmAll'));
+  await page.getByText(t('lessonActions.confirmedAll', { count: 4 })).waitFor();
+  await openRoute('StudentDetail', { studentId: 'tom' });
+  await page.getByRole('tab').nth(3).click();
+  await page.getByText(t('packages.perLessonTitle')).scrollIntoViewIfNeeded();
+  await captureScreen('package-tab-per-lesson');
+});

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { ListRow } from '../../ui/ListRow';
 import { Text } from '../../ui/Text';
-import { useIsCompactLayout } from '../schedule/useIsCompactLayout';
+import { useIsCompactLayout } from '../../ui/useIsCompactLayout';
 
 interface AmountRowProps {
   title: string;

@@ -72,7 +72,13 @@ export const EarningsScreen = observer(function EarningsScreen(): ReactElement {
   );
 
   return (
-    <Screen header={{ navigationButton: 'menu', actions }}>
+    <Screen
+      header={{
+        navigationButton: 'menu',
+        actions,
+        title: query.status === 'failed' ? t('common.drawer.Earnings') : undefined,
+      }}
+    >
       <QueryView query={query}>
         {(overview) =>
           overview.hasAnyPrice ? (

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { findPackageOverview } from '../../database/packageOverview';
+import { findPackageStatus } from '../../database/packageStatus';
 import { useLiveQuery } from '../../stores/useLiveQuery';
 import { Badge } from '../../ui/Badge';
 import { Card } from '../../ui/Card';
@@ -10,11 +10,11 @@ import { Text } from '../../ui/Text';
 import { CreditMeter } from './CreditMeter';
 import { RenewalButtons } from './RenewalButtons';
 
-/** Shows no amount, because a student may see it. Renders nothing for a student who has never had a package. */
+/** Shows no amount, because a student may see it. Renders nothing for a student who does not use packages. */
 export function PackageStatusCard({ studentId }: { studentId: string }): ReactElement | null {
   const { t } = useTranslation();
-  const overview = useLiveQuery(findPackageOverview, { studentId }).data;
-  if (!overview) return null;
+  const overview = useLiveQuery(findPackageStatus, { studentId }).data;
+  if (!overview || overview.isPayingPerLesson) return null;
 
   const { balance, currentPackages } = overview;
   const lessonCount = currentPackages.reduce((sum, usage) => sum + usage.lessonCount, 0);

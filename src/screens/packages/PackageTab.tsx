@@ -1,13 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Plus from 'lucide-react-native/icons/plus';
+import Ticket from 'lucide-react-native/icons/ticket';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { findPackageOverview, type PackageOverview } from '../../database/packageOverview';
+import { findPackageStatus, type PackageStatus } from '../../database/packageStatus';
 import { countRemainingCredits, type PackageUsage } from '../../domain/packageCredit';
 import { useFormatters } from '../../stores/useFormatters';
 import { useLiveQuery } from '../../stores/useLiveQuery';
 import { Badge } from '../../ui/Badge';
+import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
 import { Card, ListCard } from '../../ui/Card';
 import { EmptyState } from '../../ui/EmptyState';
@@ -108,14 +110,28 @@ function PastPackageRow({ usage }: { usage: PackageUsage }): ReactElement {
   );
 }
 
-function PackageList({ balance, currentPackages, pastPackages }: PackageOverview): ReactElement {
+function PackageList({ status, onAdd }: { status: PackageStatus; onAdd: () => void }): ReactElement {
   const { t } = useTranslation();
+  const { balance, currentPackages, isPayingPerLesson } = status;
+  const pastPackages = isPayingPerLesson ? [...currentPackages, ...status.pastPackages] : status.pastPackages;
   return (
     <Column gap="md">
-      {currentPackages.map((usage) => (
-        <CurrentPackageCard key={usage.id} usage={usage} isRenewalDue={balance.isRenewalDue} />
-      ))}
-      <RenewalButtons balance={balance} />
+      {isPayingPerLesson ? (
+        <Banner
+          icon={Ticket}
+          tone="neutral"
+          title={t('packages.perLessonTitle')}
+          message={t('packages.perLessonMessage')}
+          action={{ label: t('packages.addPackage'), onPress: onAdd }}
+        />
+      ) : (
+        <>
+          {currentPackages.map((usage) => (
+            <CurrentPackageCard key={usage.id} usage={usage} isRenewalDue={balance.isRenewalDue} />
+          ))}
+          <RenewalButtons balance={balance} />
+        </>
+      )}
       {pastPackages.length > 0 && (
         <>
           <SectionHeading title={t('packages.pastPackages')} />
@@ -133,13 +149,14 @@ function PackageList({ balance, currentPackages, pastPackages }: PackageOverview
 export function PackageTab({ studentId }: { studentId: string }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const query = useLiveQuery(findPackageOverview, { studentId });
+  const query = useLiveQuery(findPackageStatus, { studentId });
+  const openNewPackage = (): void => navigation.navigate('PackageForm', { studentId });
 
   return (
     <QueryView query={query}>
-      {(overview) =>
-        overview ? (
-          <PackageList {...overview} />
+      {(status) =>
+        status ? (
+          <PackageList status={status} onAdd={openNewPackage} />
         ) : (
           <EmptyState
             illustration="ticket"
@@ -148,7 +165,7 @@ export function PackageTab({ studentId }: { studentId: string }): ReactElement {
             action={{
               label: t('packages.addPackage'),
               icon: Plus,
-              onPress: () => navigation.navigate('PackageForm', { studentId }),
+              onPress: openNewPackage,
             }}
           />
         )

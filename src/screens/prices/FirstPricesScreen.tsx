@@ -55,8 +55,11 @@ const FirstPricesForm = observer(function FirstPricesForm({
     t('common.saveFailed'),
   );
 
+  const platformNames = new Set(
+    defaultValues.groups.map(({ price }) => t(`common.platforms.${price.platform}`)),
+  );
   return (
-    <MoneyFormScreen title={t('prices.setPrices')} save={save}>
+    <MoneyFormScreen title={t('prices.setPrices')} subtitle={[...platformNames].join(' · ')} save={save}>
       <Text variant="secondary" color="textSecondary" isCentered>
         {t('prices.firstPricesHint')}
         {students.length > MAX_STUDENT_COUNT &&
