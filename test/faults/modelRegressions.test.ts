@@ -2,6 +2,7 @@ import { findLinkTarget, saveEventChoice, undoEventChoice } from '../../src/data
 import { deletePackage } from '../../src/database/packages';
 import { DAY_MS } from '../../src/domain/localDate';
 import { insertStudent } from '../builders';
+import { createCalendarContext, createEvent, createSpan } from '../calendarContext';
 import { createMoneyContext, NOW_MS } from '../createMoneyContext';
 
 // The shortest forms of sequences that model.test.ts reaches only in a long run.
@@ -54,4 +55,16 @@ test('deleting a used-up package does not repeat a renewal reminder', async () =
   await context.write(deletePackage, { packageId, nowMs: NOW_MS + 3 * DAY_MS });
 
   expect(await context.getReminderTime()).toBe(expectedTimeMs);
+});
+
+test('a series link outlasts a move of the last regular occurrence on iOS', async () => {
+  const context = await createCalendarContext('ios');
+  context.fakeCalendar.addWeeklySeries(createEvent('2027-01-13T09:00', { title: 'Spanish class' }), 1);
+  await context.syncLessons();
+  await context.saveChoice({ unmatchedEventId: (await context.listUnmatched())[0].id }, 'series', 'tom');
+  await context.syncLessons();
+
+  context.fakeCalendar.editEvent('event-0', createSpan('2027-01-14T11:00'));
+
+  expect(await context.syncLessons()).toMatchObject([{ studentId: 'tom', start: '2027-01-14T11:00' }]);
 });

@@ -12,9 +12,18 @@ function getWeeklySlotKey({ calendarId, title, originalStartTimeMs, startTimeMs 
   return `${calendarId}|${slotStart.getDay()}|${getMinuteOfDay(slotStart)}|${removeCancelledPrefix(title)}`;
 }
 
+function getOriginalSlotKey(
+  calendarId: string | null,
+  originalStartTimeMs: number | null,
+  title: string | null,
+): string {
+  return `${calendarId}|${originalStartTimeMs}|${removeCancelledPrefix(title ?? '')}`;
+}
+
 /**
  * iOS can give a detached occurrence a new id, and then reports nothing that names its series. The series is the
- * stored one, or else the only one with the same title in the occurrence's original weekly slot.
+ * stored one, the only one with the same title in the occurrence's original weekly slot, or else that of the lesson
+ * with the same title and original start.
  */
 export function restoreSeriesIds({ events, lessons, unmatchedEvents }: SyncInput): CalendarEvent[] {
   const titles = new Set(events.filter(hasUnknownSeries).map((event) => removeCancelledPrefix(event.title)));
@@ -30,11 +39,19 @@ export function restoreSeriesIds({ events, lessons, unmatchedEvents }: SyncInput
     getWeeklySlotKey,
   );
 
+  const lessonSeriesIds = new Map(
+    lessons.map((lesson) => [
+      getOriginalSlotKey(lesson.calendarId, lesson.originalStartTimeMs, lesson.eventTitle),
+      lesson.eventSeriesId,
+    ]),
+  );
+
   function findSlotSeriesId(event: CalendarEvent): string | null | undefined {
     const seriesIds = new Set(
       occurrencesBySlot.get(getWeeklySlotKey(event))?.map((occurrence) => occurrence.seriesId),
     );
-    return seriesIds.size === 1 ? [...seriesIds][0] : null;
+    if (seriesIds.size === 1) return [...seriesIds][0];
+    return lessonSeriesIds.get(getOriginalSlotKey(event.calendarId, event.originalStartTimeMs, event.title));
   }
 
   return events.map((event) =>

@@ -46,14 +46,19 @@ export const CALENDAR_ACTIONS = {
   addSeries: (context: ActionContext) =>
     context.app.services.calendar.addWeeklySeries(createEvent(context), 3),
   moveEvent: editRandomEvent((calendar, { id }, context) => calendar.editEvent(id, context.pickSpan())),
-  renameEvent: editRandomEvent((calendar, { id }, context) =>
-    calendar.editEvent(id, { title: context.pickItem(TITLES) }),
-  ),
   removeEvent: editRandomEvent((calendar, { id }) => calendar.removeEvent(id)),
   shiftSeries: editRandomEvent((calendar, { series }) => series && calendar.shiftSeries(series.id, HOUR_MS)),
   replaceAllIds: ({ app }: ActionContext) => app.services.calendar.replaceAllIds(),
   dropOldEvents: ({ app, nowMs }: ActionContext) =>
     app.services.calendar.dropEventsBefore(nowMs - 10 * DAY_MS),
+
+  /** Syncs at once, because a link that is chosen for an outdated title need not apply to the new one. */
+  async renameEvent(context: ActionContext) {
+    const { services, stores } = context.app;
+    const { id } = context.pickItem(services.calendar.state.events);
+    services.calendar.editEvent(id, { title: context.pickItem(TITLES) });
+    await stores.calendar.syncCalendar();
+  },
 
   changeClock(context: ActionContext) {
     context.app.services.clock.advanceTime(
