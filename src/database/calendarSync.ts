@@ -94,7 +94,8 @@ async function applyCalendarRead(
   );
   const storedLessons = await selectSyncLessons(
     handle,
-    sql`start_time_ms >= ${coverage.startTimeMs} or ${matchAnyValue(lessons.calendarEventId, movableIds)}
+    sql`start_time_ms >= ${coverage.startTimeMs} or event_start_time_ms >= ${coverage.startTimeMs}
+      or ${matchAnyValue(lessons.calendarEventId, movableIds)}
       or ${matchAnyValue(lessons.startTimeMs, originalStartTimesMs)}`,
   );
   const storedEvents = await selectSyncUnmatchedEvents(

@@ -87,6 +87,21 @@ const EXAMPLES = [
   ['addEvent 15 45', 'replaceAllIds + removeEvent 39', 'renameStudent 1'],
   ['addEvent + cancelLesson', 'addEvent + advanceClock 2', 'addEvent', 'moveEvent 18 14'],
   ['archiveStudent + moveEvent 0 2'],
+  [
+    'moveEvent 0 17',
+    'moveEvent 21 12',
+    'archiveStudent',
+    'removeEvent 34 + renameEvent 44',
+    'saveChoice + addEvent',
+  ],
+  [
+    'saveNote 13',
+    'addEvent + saveNote',
+    'shiftSeries + setVisibility',
+    'addEvent + moveEvent 7 38 + addEvent',
+    'advanceClock 21',
+    'advanceClock 7 + addEvent',
+  ],
   ['saveDraft 15 + addEvent', 'replaceAllIds + moveEvent 28'],
   ['moveEvent 15 59 + advanceClock 11 + removeEvent'],
 ].map((rounds) => [rounds.map((round) => round.split(' + ').map(parseEdit))]);

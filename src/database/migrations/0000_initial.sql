@@ -78,6 +78,7 @@ CREATE INDEX `lessons_by_student` ON `lessons` (`student_id`,`start_time_ms`);--
 CREATE INDEX `lessons_by_student_status` ON `lessons` (`student_id`,`status`,`start_time_ms`);--> statement-breakpoint
 CREATE INDEX `lessons_by_package` ON `lessons` (`package_id`);--> statement-breakpoint
 CREATE INDEX `lessons_by_event` ON `lessons` (`calendar_event_id`);--> statement-breakpoint
+CREATE INDEX `lessons_by_event_start` ON `lessons` (`event_start_time_ms`) WHERE event_start_time_ms is not null;--> statement-breakpoint
 CREATE INDEX `lessons_needing_note` ON `lessons` (`end_time_ms`) WHERE is_note_resolved = 0 and status in ('scheduled', 'held');--> statement-breakpoint
 CREATE INDEX `lessons_scheduled` ON `lessons` (`start_time_ms`) WHERE status = 'scheduled';--> statement-breakpoint
 CREATE INDEX `lessons_unpaid` ON `lessons` (`student_id`,`local_date`) WHERE is_charged = 1 and paid_at_ms is null and package_id is null;--> statement-breakpoint

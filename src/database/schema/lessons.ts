@@ -54,6 +54,9 @@ export const lessons = sqliteTable(
     index('lessons_by_student_status').on(table.studentId, table.status, table.startTimeMs),
     index('lessons_by_package').on(table.packageId),
     index('lessons_by_event').on(table.calendarEventId),
+    index('lessons_by_event_start')
+      .on(table.eventStartTimeMs)
+      .where(sql`event_start_time_ms is not null`),
     index('lessons_needing_note')
       .on(table.endTimeMs)
       .where(sql`is_note_resolved = 0 and status in ('scheduled', 'held')`),

@@ -1,4 +1,5 @@
 import { removeCancelledPrefix, type CalendarEvent } from '../calendarEvent';
+import type { EventRule } from '../eventRules';
 import { indexByKey } from '../indexByKey';
 import { getMinuteOfDay } from '../localDate';
 import type { SyncInput } from './syncModel';
@@ -20,12 +21,20 @@ function getOriginalSlotKey(
   return `${calendarId}|${originalStartTimeMs}|${removeCancelledPrefix(title ?? '')}`;
 }
 
+/** A linked occurrence that duplicates another lesson has no stored row, so only its rule's key holds the series id. */
+function findRuleSeriesId(event: CalendarEvent, rules: EventRule[]): string | undefined {
+  const keySuffix = `@${event.originalStartTimeMs}`;
+  return rules
+    .find(({ key, startTimeMs }) => startTimeMs === event.startTimeMs && key.endsWith(keySuffix))
+    ?.key.slice(0, -keySuffix.length);
+}
+
 /**
  * iOS can give a detached occurrence a new id, and then reports nothing that names its series. The series is the
  * stored one, the only one with the same title in the occurrence's original weekly slot, or else that of the lesson
  * with the same title and original start.
  */
-export function restoreSeriesIds({ events, lessons, unmatchedEvents }: SyncInput): CalendarEvent[] {
+export function restoreSeriesIds({ events, lessons, unmatchedEvents, rules }: SyncInput): CalendarEvent[] {
   const titles = new Set(events.filter(hasUnknownSeries).map((event) => removeCancelledPrefix(event.title)));
   if (titles.size === 0) return events;
 
@@ -56,7 +65,14 @@ export function restoreSeriesIds({ events, lessons, unmatchedEvents }: SyncInput
 
   return events.map((event) =>
     hasUnknownSeries(event) && !readSeriesIds.has(event.id)
-      ? { ...event, seriesId: storedSeriesIds.get(event.id) ?? findSlotSeriesId(event) ?? event.id }
+      ? {
+          ...event,
+          seriesId:
+            storedSeriesIds.get(event.id) ??
+            findSlotSeriesId(event) ??
+            findRuleSeriesId(event, rules) ??
+            event.id,
+        }
       : event,
   );
 }
