@@ -24,6 +24,8 @@ export class ClockStore {
   }
 
   start(): Unsubscribe {
+    // The background task can construct this store before the app is opened.
+    this.setIsInForeground(this.services.appLifecycle.isInForeground());
     const unsubscribeFromTicks = this.services.clock.subscribeToTicks(this.refreshTime);
     const unsubscribeFromLifecycle = this.services.appLifecycle.subscribeToChanges(this.setIsInForeground);
     return () => {
