@@ -126,6 +126,10 @@ export default typescript.config(
       ],
       'no-restricted-syntax': [
         'error',
+        {
+          selector: 'Identifier[name="useEffectEvent"]',
+          message: 'Use useLatestCallback, which works in an observer.',
+        },
         { selector: 'Literal[regex.flags=/v/]', message: hermesMessage },
         { selector: 'Property[key.name=/^(signDisplay|notation)$/]', message: hermesMessage },
         {

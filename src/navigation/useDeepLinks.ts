@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { resolveDeepLink } from '../database/resolveDeepLink';
 import { parseDeepLink, type DeepLink } from '../domain/deepLinks';
@@ -6,6 +6,7 @@ import { useConfirmLessons } from '../screens/lessonActions/useConfirmLessons';
 import type { NotificationPress } from '../services/Notifications';
 import type { RootStore } from '../stores/RootStore';
 import { useStores } from '../stores/useStores';
+import { useLatestCallback } from '../ui/useLatestCallback';
 import { navigateToDeepLink } from './navigateToDeepLink';
 
 /** The initial URL does not change, and a navigator that remounts after a crash must not open it again. */
@@ -45,7 +46,7 @@ export function useDeepLinks(isNavigationReady: boolean): void {
     }
   }
 
-  const handlePress = useEffectEvent(({ url, action }: NotificationPress) => {
+  const handlePress = useLatestCallback(({ url, action }: NotificationPress) => {
     const link = parseDeepLink(url);
     if (!link || !stores.settings.values.isOnboardingComplete) return;
     openLink(link, action).catch((error: unknown) =>
@@ -68,5 +69,5 @@ export function useDeepLinks(isNavigationReady: boolean): void {
       notifications.subscribeToPresses(handlePress),
     ];
     return () => unsubscribes.forEach((unsubscribe) => unsubscribe());
-  }, [isNavigationReady, stores]);
+  }, [handlePress, isNavigationReady, stores]);
 }
