@@ -76,6 +76,18 @@ captureScreens(
   },
 );
 
+captureScreens(
+  'a full schedule',
+  { scenario: 'one-year' },
+  async ({ page, t, captureScreen, openDrawerScreen }) => {
+    await page.getByText(t('today.later')).waitFor({ timeout: 60_000 });
+    await setClock(page, '2027-01-13T13:05');
+    await captureScreen('today-full');
+    await openDrawerScreen('Schedule');
+    await captureScreen('schedule-full');
+  },
+);
+
 captureScreens('schedule', {}, async ({ page, t, captureScreen, pressButton, openDrawerScreen }) => {
   await page.getByText('Trial – Noor').waitFor();
   await openDrawerScreen('Schedule');
