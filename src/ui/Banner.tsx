@@ -8,9 +8,7 @@ import { Column, Row } from './Stack';
 import { Text } from './Text';
 import type { Tone } from './theme/themes';
 import { spacing } from './theme/tokens';
-import { useIsNarrowerThan } from './useIsNarrowerThan';
-
-const MIN_WIDTH_WITH_ICON = 260;
+import { useIsTextVeryLarge } from './useIsTextVeryLarge';
 
 interface BannerProps {
   icon: LucideIcon;
@@ -29,7 +27,7 @@ export function Banner({
   tone = 'warning',
   isRaised,
 }: BannerProps): ReactElement {
-  const hasIcon = !useIsNarrowerThan(MIN_WIDTH_WITH_ICON);
+  const hasIcon = !useIsTextVeryLarge();
   return (
     <Card variant={isRaised ? 'raised' : 'flat'}>
       <Row gap="md" style={styles.row}>

@@ -7,6 +7,7 @@ import type { ColorName } from './theme/themes';
 import { MIN_TOUCH_SIZE, radius, spacing } from './theme/tokens';
 import { useTheme } from './theme/useTheme';
 import { Touchable } from './Touchable';
+import { useIsTextVeryLarge } from './useIsTextVeryLarge';
 
 const VARIANT_COLORS = {
   primary: { foreground: 'onAccent', background: 'accent' },
@@ -33,6 +34,7 @@ interface ButtonProps {
 export function Button(props: ButtonProps): ReactElement {
   const { label, onPress, variant = 'primary', size = 'large', icon, isDisabled, isBusy, shouldFill } = props;
   const { colors } = useTheme();
+  const isTextVeryLarge = useIsTextVeryLarge();
   const { foreground, background } = VARIANT_COLORS[variant];
 
   return (
@@ -50,7 +52,9 @@ export function Button(props: ButtonProps): ReactElement {
       ]}
     >
       {isBusy && <ActivityIndicator aria-hidden size="small" color={colors[foreground]} />}
-      {icon && !isBusy && <InlineIcon icon={icon} size={size === 'small' ? 16 : 18} color={foreground} />}
+      {icon && !isBusy && !isTextVeryLarge && (
+        <InlineIcon icon={icon} size={size === 'small' ? 16 : 18} color={foreground} />
+      )}
       <Text
         variant={size === 'small' ? 'secondaryStrong' : 'bodyStrong'}
         color={foreground}

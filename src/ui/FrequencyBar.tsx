@@ -16,14 +16,14 @@ interface FrequencyBarProps {
 export function FrequencyBar({ label, count, maxCount }: FrequencyBarProps): ReactElement {
   const isCompact = useIsCompactLayout();
   const bar = (
-    <View aria-hidden style={isCompact ? styles.fullWidth : styles.column}>
+    <View aria-hidden style={isCompact ? styles.fullWidth : styles.bar}>
       <ProgressBar label={label} fraction={count / maxCount} color="danger" />
     </View>
   );
 
   return (
     <Row accessible gap="md" shouldWrap style={styles.row}>
-      <Text style={styles.column}>{label}</Text>
+      <Text style={styles.label}>{label}</Text>
       {!isCompact && bar}
       <Text variant="secondary" color="textSecondary" isTabular style={styles.count}>
         {count}
@@ -35,7 +35,8 @@ export function FrequencyBar({ label, count, maxCount }: FrequencyBarProps): Rea
 
 const styles = StyleSheet.create({
   row: { rowGap: spacing.xs },
-  column: { flex: 1 },
+  label: { flex: 3 },
+  bar: { flex: 2 },
   fullWidth: { width: '100%' },
   count: { minWidth: 16, textAlign: 'right' },
 });
