@@ -47,7 +47,7 @@ export const prices = {
   usualHint: 'This lesson uses the student’s package while it has credit, and their price otherwise.',
   overrideHint:
     'For this lesson only, such as a trial, a double lesson or a cancellation fee. It uses no package credit.',
-  readAs: 'Read as {{amount}}',
+  readAs: 'Will be saved as {{amount}}',
   setPrices: 'Set prices',
   firstPricesHint: 'These prices apply from each student’s first lesson.',
   firstPricesLimit: 'You can set {{limit}} at a time.',

@@ -44,7 +44,7 @@ export const earnings: typeof english = {
   emptyMessage: 'Pon precio a tus clases para ver tus ingresos.',
   openStudents: 'Ir a estudiantes',
   emptyPeriodTitle: 'No hay clases que contar',
-  emptyPeriodMessage: 'Aquí aparecen las clases de este periodo que están programadas o se cobran.',
+  emptyPeriodMessage: 'Aquí verás las clases previstas o cobradas de este periodo.',
   lessonsTitle: 'Clases',
   confirmAll: 'Confirmar todas',
   markHeld: 'Marcar como impartida: {{lesson}}',

@@ -1,8 +1,8 @@
 import type { packages as english } from '../en/packages';
 
 export const packages: typeof english = {
-  remainingOfTotal_one: 'Queda {{count}} clase de {{total}}',
-  remainingOfTotal_other: 'Quedan {{count}} clases de {{total}}',
+  remainingOfTotal_one: 'Queda {{count}} clase de\u00a0{{total}}',
+  remainingOfTotal_other: 'Quedan {{count}} clases de\u00a0{{total}}',
   boughtOn: 'Comprado el {{date}}',
   lessonsUsed: 'Clases usadas',
   usedEarlier_one: '{{count}} anterior',

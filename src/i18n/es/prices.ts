@@ -21,7 +21,7 @@ export const prices: typeof english = {
   historyHint: 'Un precio nuevo no cambia las clases anteriores.',
   changeTitle_one: '¿Cambiar {{count}} clase pasada?',
   changeTitle_other: '¿Cambiar {{count}} clases pasadas?',
-  changedTotals: 'Tus ingresos por estas clases cambian:',
+  changedTotals: 'Cambian tus ingresos con esta persona:',
   sameTotals: 'Tus totales mensuales no cambian.',
   monthChange: '{{month}}: {{previous}} → {{next}}',
   moreTotals_one: 'y {{count}} total más',
@@ -42,7 +42,7 @@ export const prices: typeof english = {
   lessonKind: 'Tipo de precio',
   lessonKinds: {
     usual: 'Habitual',
-    trial: 'De prueba',
+    trial: 'Prueba',
     own: 'Especial',
   },
   usualTitle: 'El precio habitual',

@@ -1,8 +1,8 @@
 import type { packages as english } from '../en/packages';
 
 export const packages: typeof english = {
-  remainingOfTotal_one: '{{count}} cours restant sur {{total}}',
-  remainingOfTotal_other: '{{count}} cours restants sur {{total}}',
+  remainingOfTotal_one: '{{count}} cours restant sur\u00a0{{total}}',
+  remainingOfTotal_other: '{{count}} cours restants sur\u00a0{{total}}',
   boughtOn: 'Acheté le {{date}}',
   lessonsUsed: 'Cours utilisés',
   usedEarlier_one: '{{count}} auparavant',

@@ -21,7 +21,7 @@ export const prices: typeof english = {
   historyHint: 'Un nouveau tarif ne modifie pas les cours précédents.',
   changeTitle_one: 'Modifier {{count}} cours passé\u00a0?',
   changeTitle_other: 'Modifier {{count}} cours passés\u00a0?',
-  changedTotals: 'Vos revenus pour ces cours changent\u00a0:',
+  changedTotals: 'Vos revenus liés à l’élève changent\u00a0:',
   sameTotals: 'Vos totaux mensuels ne changent pas.',
   monthChange: '{{month}}\u00a0: {{previous}} → {{next}}',
   moreTotals_one: 'et {{count}} autre total',

@@ -1,6 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import type { LucideIcon } from 'lucide-react-native';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Tag from 'lucide-react-native/icons/tag';
 import Wallet from 'lucide-react-native/icons/wallet';
@@ -14,33 +12,9 @@ import { sumByCurrency } from '../../domain/sumByCurrency';
 import { useFormatters } from '../../stores/useFormatters';
 import { useLiveQuery } from '../../stores/useLiveQuery';
 import { useStores } from '../../stores/useStores';
-import { Icon } from '../../ui/Icon';
-import { Text } from '../../ui/Text';
-import { MIN_TOUCH_SIZE, radius, spacing } from '../../ui/theme/tokens';
-import { createStylesHook } from '../../ui/theme/useTheme';
-import { Touchable } from '../../ui/Touchable';
+import { Notice } from '../../ui/Notice';
+import { useIsCompactLayout } from '../../ui/useIsCompactLayout';
 import { formatUnpaidCounts } from '../unpaid/formatUnpaidCounts';
-
-function Notice({
-  icon,
-  label,
-  onPress,
-}: {
-  icon: LucideIcon;
-  label: string;
-  onPress: () => void;
-}): ReactElement {
-  const styles = useStyles();
-  return (
-    <Touchable onPress={onPress} style={styles.notice}>
-      <Icon icon={icon} size={19} color="warning" />
-      <Text variant="bodyStrong" color="warning" style={styles.label}>
-        {label}
-      </Text>
-      <Icon icon={ChevronRight} size={17} color="warning" />
-    </Touchable>
-  );
-}
 
 /** Opens the form for students who have never had a price, or else the lessons that no price covers. */
 const UnpricedNotice = observer(function UnpricedNotice({
@@ -74,6 +48,7 @@ export function EarningsNotices({ overview }: { overview: EarningsOverview }): R
   const navigation = useNavigation();
   const { currencies, unpaidBalances, toConfirmLessonCount, unpricedLessonCount } = overview;
   const { startDate, endDate } = overview.period;
+  const separator = useIsCompactLayout() ? '\n' : ' · ';
 
   const toConfirmText = currencies
     .filter(({ toConfirm }) => toConfirm.lessonCount > 0)
@@ -91,14 +66,18 @@ export function EarningsNotices({ overview }: { overview: EarningsOverview }): R
       {toConfirmLessonCount > 0 && (
         <Notice
           icon={CircleCheck}
-          label={`${toConfirmLabel} · ${t('common.lessonCount', { count: toConfirmLessonCount })}`}
+          label={toConfirmLabel + separator + t('common.lessonCount', { count: toConfirmLessonCount })}
           onPress={() => navigation.navigate('EarningsLessons', { startDate, endDate, filter: 'toConfirm' })}
         />
       )}
       {unpaidBalances.length > 0 && (
         <Notice
           icon={Wallet}
-          label={`${t('earnings.unpaidAmount', { amount: unpaidText })} · ${formatUnpaidCounts(t, unpaidBalances)}`}
+          label={
+            t('earnings.unpaidAmount', { amount: unpaidText }) +
+            separator +
+            formatUnpaidCounts(t, unpaidBalances)
+          }
           onPress={() => navigation.navigate('Unpaid')}
         />
       )}
@@ -108,17 +87,3 @@ export function EarningsNotices({ overview }: { overview: EarningsOverview }): R
     </>
   );
 }
-
-const useStyles = createStylesHook(({ colors }) => ({
-  notice: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    minHeight: MIN_TOUCH_SIZE,
-    paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.md,
-    borderRadius: radius.card,
-    backgroundColor: colors.warningMuted,
-  },
-  label: { flex: 1, fontSize: 15 },
-}));

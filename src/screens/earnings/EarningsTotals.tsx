@@ -6,6 +6,7 @@ import { useFormatters } from '../../stores/useFormatters';
 import { Chip } from '../../ui/Chip';
 import { Column, Row } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
+import { useIsCompactLayout } from '../../ui/useIsCompactLayout';
 
 const MAX_FIGURE_LENGTH = 11;
 
@@ -48,6 +49,7 @@ export function EarningsFigures({
   const { t } = useTranslation();
   const { formatMoney } = useFormatters();
   const { currencyCode, earned, upcoming } = earnings;
+  const isCompact = useIsCompactLayout();
   const earnedLabel = t(isPast ? 'earnings.categories.earned' : 'earnings.earnedSoFar');
   const earnedText = formatMoney({ amountMinorUnits: earned.netMinorUnits, currencyCode });
   const upcomingText = formatMoney({ amountMinorUnits: upcoming.netMinorUnits, currencyCode });
@@ -67,7 +69,7 @@ export function EarningsFigures({
         </Text>
       </Column>
       {!isPast && (
-        <Column accessible style={styles.upcoming}>
+        <Column accessible style={isCompact ? styles.stackedUpcoming : styles.upcoming}>
           <Text variant="secondary" color="textSecondary">
             {t('earnings.categories.upcoming')}
           </Text>
@@ -118,5 +120,6 @@ export function EarningsStatistics({ earnings }: { earnings: CurrencyEarnings })
 const styles = StyleSheet.create({
   figures: { justifyContent: 'space-between', alignItems: 'flex-end' },
   figure: { flexShrink: 1 },
+  stackedUpcoming: { width: '100%' },
   upcoming: { alignItems: 'flex-end', marginLeft: 'auto', paddingBottom: 3 },
 });

@@ -15,14 +15,15 @@ import { PLATFORM_PRESETS } from '../../domain/platformPresets';
 import { useAsyncAction } from '../../stores/useAsyncAction';
 import { useFormatters } from '../../stores/useFormatters';
 import { useLiveQuery } from '../../stores/useLiveQuery';
+import { useRetainedQuery } from '../../stores/useRetainedQuery';
 import { useStores } from '../../stores/useStores';
 import { Card } from '../../ui/Card';
 import { EmptyState } from '../../ui/EmptyState';
-import { Screen } from '../../ui/Screen';
 import { SegmentedControl } from '../../ui/SegmentedControl';
 import { Text } from '../../ui/Text';
+import { LessonQueryScreen } from '../briefing/LessonQueryScreen';
 import { useUndoableLessonWrite } from '../lessonActions/useUndoableLessonWrite';
-import { FormLoader, MoneyFormScreen } from './MoneyFormScreen';
+import { MoneyFormScreen } from './MoneyFormScreen';
 import { PriceFields } from './PriceFields';
 import { createPriceSchema, getPriceFormValues, type PriceFormValues } from './priceSchema';
 import { useCloseForm } from './useCloseForm';
@@ -100,7 +101,7 @@ const LessonPriceForm = observer(function LessonPriceForm({
   return (
     <MoneyFormScreen
       title={t('prices.lessonTitle')}
-      subtitle={`${charge.studentName} · ${formatters.formatRelativeDate(charge.localDate, clock.todayDate)}`}
+      subtitle={`${formatters.formatRelativeDate(charge.localDate, clock.todayDate)} · ${charge.studentName}`}
       save={save}
     >
       <SegmentedControl
@@ -125,22 +126,10 @@ const LessonPriceForm = observer(function LessonPriceForm({
 
 export function LessonPriceScreen({ route }: StaticScreenProps<{ lessonId: string }>): ReactElement {
   const { t } = useTranslation();
-  const query = useLiveQuery(findLessonCharge, { lessonId: route.params.lessonId });
+  const query = useRetainedQuery(useLiveQuery(findLessonCharge, { lessonId: route.params.lessonId }));
   return (
-    <FormLoader query={query}>
-      {(charge) =>
-        charge ? (
-          <LessonPriceForm charge={charge} />
-        ) : (
-          <Screen header={{ navigationButton: 'close' }}>
-            <EmptyState
-              illustration="calendar"
-              title={t('common.lessonMissingTitle')}
-              message={t('common.lessonMissingMessage')}
-            />
-          </Screen>
-        )
-      }
-    </FormLoader>
+    <LessonQueryScreen query={query} header={{ navigationButton: 'close', title: t('prices.lessonTitle') }}>
+      {(charge) => <LessonPriceForm charge={charge} />}
+    </LessonQueryScreen>
   );
 }

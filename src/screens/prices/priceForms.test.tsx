@@ -30,7 +30,7 @@ test('shows how an ambiguous amount is read', async () => {
 
   await typeText('Price per lesson', '1.500');
 
-  expect(screen.getByText('Read as €1,500.00')).toBeOnTheScreen();
+  expect(screen.getByText('Will be saved as €1,500.00')).toBeOnTheScreen();
 });
 
 test('stores no backdated price when the tutor declines the change', async () => {

@@ -10,7 +10,7 @@ import { ListCardItem } from '../../ui/Card';
 import { EmptyState } from '../../ui/EmptyState';
 import { IconButton } from '../../ui/IconButton';
 import { QueryView } from '../../ui/QueryView';
-import { ScreenList } from '../../ui/Screen';
+import { ScreenList, ScreenScrollView } from '../../ui/Screen';
 import { SectionHeading } from '../../ui/SectionHeading';
 import { AmountRow } from '../earnings/AmountRow';
 import { DebtorCard } from './DebtorCard';
@@ -66,7 +66,7 @@ export function UnpaidItemList({ studentId }: { studentId: string }): ReactEleme
               <>
                 <DebtorCard
                   debtor={debtor}
-                  onPress={() => navigation.navigate('StudentDetail', { studentId })}
+                  onPress={() => navigation.navigate('StudentDetail', { studentId }, { pop: true })}
                 />
                 <SectionHeading title={t('unpaid.itemsHeading')} />
               </>
@@ -78,11 +78,13 @@ export function UnpaidItemList({ studentId }: { studentId: string }): ReactEleme
             )}
           />
         ) : (
-          <EmptyState
-            illustration="wallet"
-            title={t('unpaid.settledTitle')}
-            message={t('unpaid.emptyMessage')}
-          />
+          <ScreenScrollView>
+            <EmptyState
+              illustration="wallet"
+              title={t('unpaid.settledTitle')}
+              message={t('unpaid.emptyMessage')}
+            />
+          </ScreenScrollView>
         )
       }
     </QueryView>
