@@ -112,12 +112,17 @@ captureScreens('search', {}, async ({ page, t, captureScreen, openRoute }) => {
   await captureScreen('search-no-matches');
 });
 
-captureScreens('thirty students', { scenario: 'one-year' }, async ({ captureScreen, openDrawerScreen }) => {
-  await openDrawerScreen('Students');
-  await captureScreen('students-many');
-  await openDrawerScreen('AtRisk');
-  await captureScreen('at-risk-many');
-});
+captureScreens(
+  'thirty students',
+  { scenario: 'one-year' },
+  async ({ page, captureScreen, openDrawerScreen }) => {
+    await openDrawerScreen('Students');
+    await captureScreen('students-many');
+    await page.evaluate(() => window.previewServices.clock.advanceTime(365 * 24 * 3_600_000));
+    await openDrawerScreen('AtRisk');
+    await captureScreen('at-risk-many');
+  },
+);
 
 captureScreens(
   'student load errors',

@@ -68,6 +68,7 @@ export const studentImport = {
   unlock: 'Remove the limit',
   selectionFull: 'Untick someone first, or unlock unlimited students.',
   archiveRest: 'Add the rest as archived',
+  archiveAll: 'Add them as archived',
   import_one: 'Import {{count}} student',
   import_other: 'Import {{count}} students',
   nothingSelected: 'Nobody to import',

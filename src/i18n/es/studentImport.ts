@@ -73,6 +73,7 @@ export const studentImport: typeof english = {
   unlock: 'Quitar el límite',
   selectionFull: 'Desmarca antes a alguien o quita el límite.',
   archiveRest: 'Añadir y archivar el resto',
+  archiveAll: 'Añadir al archivo',
   import_one: 'Importar {{count}} estudiante',
   import_other: 'Importar {{count}} estudiantes',
   nothingSelected: 'Nadie que importar',

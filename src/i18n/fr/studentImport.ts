@@ -79,6 +79,7 @@ export const studentImport: typeof english = {
   unlock: 'Lever la limite',
   selectionFull: 'Décochez d’abord quelqu’un, ou levez la limite.',
   archiveRest: 'Ajouter les autres aux archives',
+  archiveAll: 'Ajouter aux archives',
   import_one: 'Importer {{count}} élève',
   import_other: 'Importer {{count}} élèves',
   nothingSelected: 'Personne à importer',

@@ -40,6 +40,11 @@ export const StudentDetailScreen = observer(function StudentDetailScreen({
   const timeline = tab === 'timeline' ? timelineQuery.data : undefined;
   const FooterTab = tab === 'timeline' ? null : FOOTER_TABS[tab];
 
+  function retryQueries(): void {
+    overviewQuery.retry();
+    timelineQuery.retry();
+  }
+
   const actions = overviewQuery.data && (
     <StudentActions overview={overviewQuery.data} hasNextLesson={!!timelineQuery.data?.nextLesson} />
   );
@@ -64,7 +69,7 @@ export const StudentDetailScreen = observer(function StudentDetailScreen({
 
   return (
     <Screen header={{ navigationButton: 'back', actions }}>
-      <QueryView query={overviewQuery}>
+      <QueryView query={{ ...overviewQuery, retry: retryQueries }}>
         {(overview) =>
           overview === null ? (
             <ScreenScrollView>

@@ -34,7 +34,7 @@ export function ImportLimitCards({ selection, availableSlotCount }: ImportLimitC
       />
       <ListCard>
         <SwitchRow
-          title={t('studentImport.archiveRest')}
+          title={t(hasSlots ? 'studentImport.archiveRest' : 'studentImport.archiveAll')}
           subtitle={t('common.studentCount', { count: selection.unselectedCount })}
           value={selection.shouldArchiveRest}
           onChange={selection.setShouldArchiveRest}

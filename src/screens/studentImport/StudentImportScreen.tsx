@@ -79,13 +79,15 @@ export const StudentImportScreen = observer(function StudentImportScreen(): Reac
     <Screen
       header={{ title: t('studentImport.title'), subtitle: isRefused ? step.fileName : undefined }}
       footer={
-        <Button
-          label={t(isRefused ? 'studentImport.chooseAnotherFile' : 'studentImport.chooseFile')}
-          icon={FileSpreadsheet}
-          isBusy={chooseFile.isRunning}
-          onPress={chooseFile.run}
-          shouldFill
-        />
+        studentsQuery.status !== 'failed' && (
+          <Button
+            label={t(isRefused ? 'studentImport.chooseAnotherFile' : 'studentImport.chooseFile')}
+            icon={FileSpreadsheet}
+            isBusy={chooseFile.isRunning}
+            onPress={chooseFile.run}
+            shouldFill
+          />
+        )
       }
     >
       <ScreenScrollView>
