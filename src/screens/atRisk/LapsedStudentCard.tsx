@@ -7,6 +7,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { setStudentSnooze, type LapsedStudent } from '../../database/atRisk';
+import { getRangeDateStyle } from '../../documents/formatReport';
 import { addLocalDays, countDaysBetween, toLocalDate, toTimeMs } from '../../domain/localDate';
 import { SNOOZE_DURATION_DAYS } from '../../domain/studentRisk';
 import { useAsyncAction } from '../../stores/useAsyncAction';
@@ -62,7 +63,10 @@ export const LapsedStudentCard = observer(function LapsedStudentCard({
         student={student}
         subtitle={t('atRisk.history', {
           lessons: t('common.lessonCount', { count: student.heldLessonCount }),
-          date: formatDate(lastLessonDate, 'dayMonth'),
+          date: formatDate(
+            lastLessonDate,
+            getRangeDateStyle({ startDate: lastLessonDate, endDate: clock.todayDate }),
+          ),
         })}
         badges={
           <Badge

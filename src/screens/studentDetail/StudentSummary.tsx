@@ -27,7 +27,8 @@ function formatSubtitle({ price, startDate }: StudentOverview, t: Translate, for
           }),
         })
       : t('studentDetail.noPrice');
-  const sinceText = t('studentDetail.since', { month: formatters.formatDate(startDate, 'monthYear') });
+  const month = formatters.formatDate(startDate, 'monthYear').replace(/ /g, '\u00a0');
+  const sinceText = t('studentDetail.since', { month });
   return [t(`common.platforms.${price?.platform ?? 'private'}`), priceText, sinceText].join(' · ');
 }
 
