@@ -1,1 +1,0 @@
-export { useIsCompactLayout } from '../../ui/useIsCompactLayout';
