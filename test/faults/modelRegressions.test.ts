@@ -68,3 +68,14 @@ test('a series link outlasts a move of the last regular occurrence on iOS', asyn
 
   expect(await context.syncLessons()).toMatchObject([{ studentId: 'tom', start: '2027-01-14T11:00' }]);
 });
+
+test('"Not a lesson" applies to an occurrence that has moved since the last sync', async () => {
+  const context = await createCalendarContext('android');
+  context.fakeCalendar.addWeeklySeries(createEvent('2027-01-13T09:00'), 1);
+  const [lesson] = await context.syncLessons();
+  context.fakeCalendar.editEvent('event-0', createSpan('2027-01-14T11:00'));
+
+  await context.saveChoice({ lessonId: lesson.id }, 'occurrence', null);
+
+  expect(await context.syncLessons()).toEqual([]);
+});

@@ -24,7 +24,7 @@ function findReplacedKeys(
   const replacedKeys = new Map<string, string>();
   events.forEach(({ occurrenceKey }, index) => {
     const lesson = pairedLessons[index];
-    if (!lesson?.isLinkedByRule) return;
+    if (!lesson) return;
     const storedKey = getOccurrenceKey(getStoredIdentity(lesson));
     if (storedKey !== occurrenceKey) replacedKeys.set(storedKey, occurrenceKey);
   });
