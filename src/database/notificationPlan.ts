@@ -12,6 +12,7 @@ import { listBriefingPoints, type BriefingPoints } from './briefing';
 import type { DatabaseHandle } from './Database';
 import { findNextLesson, selectLessonSummaries } from './lessonSummaries';
 import { findLessonTimer } from './lessonTimers';
+import { listPackageBalances } from './packageBalances';
 import { lessons } from './schema/lessons';
 import { students } from './schema/students';
 
@@ -37,8 +38,9 @@ async function listPlanningLessons(handle: DatabaseHandle, nowMs: number): Promi
   return laterLesson ? [...periodLessons, laterLesson] : periodLessons;
 }
 
+/** A student who now pays per lesson has no balance, and gets no reminder. */
 async function listRenewalReminders(handle: DatabaseHandle): Promise<RenewalReminder[]> {
-  return handle
+  const reminders = await handle
     .select({
       studentId: students.id,
       studentName: students.name,
@@ -46,6 +48,10 @@ async function listRenewalReminders(handle: DatabaseHandle): Promise<RenewalRemi
     })
     .from(students)
     .where(and(isNotNull(students.renewalReminderTimeMs), isNull(students.archivedAtMs)));
+  const balances = await listPackageBalances(handle, {
+    studentIds: reminders.map(({ studentId }) => studentId),
+  });
+  return reminders.filter(({ studentId }) => balances.some((balance) => balance.studentId === studentId));
 }
 
 export async function getNotificationPlan(

@@ -84,7 +84,8 @@ export async function refreshRenewalReminder(
   handle: DatabaseHandle,
   { studentId, nowMs }: { studentId: string; nowMs: number },
 ): Promise<void> {
-  const [balance] = await listPackageBalances(handle, { studentIds: [studentId] });
+  // Credit alone decides, because a payment changes listPackageBalances without a call to this function.
+  const [balance] = calculatePackageBalances(await listPackageUsages(handle, { studentIds: [studentId] }));
   const renewalReminderTimeMs = balance?.isRenewalDue
     ? sql`coalesce(${students.renewalReminderTimeMs}, ${getRenewalReminderTime(nowMs)})`
     : null;

@@ -1,5 +1,8 @@
 import { findLinkTarget, saveEventChoice, undoEventChoice } from '../../src/database/eventRules';
+import { getNotificationPlan } from '../../src/database/notificationPlan';
 import { deletePackage } from '../../src/database/packages';
+import { setItemsPaid } from '../../src/database/payments';
+import { getSettings } from '../../src/database/settings';
 import { DAY_MS } from '../../src/domain/localDate';
 import { insertStudent } from '../builders';
 import { createCalendarContext, createEvent, createSpan } from '../calendarContext';
@@ -55,6 +58,21 @@ test('deleting a used-up package does not repeat a renewal reminder', async () =
   await context.write(deletePackage, { packageId, nowMs: NOW_MS + 3 * DAY_MS });
 
   expect(await context.getReminderTime()).toBe(expectedTimeMs);
+});
+
+test('a pending renewal reminder is dropped once the student pays per lesson', async () => {
+  const context = await createMoneyContext();
+  await context.buyPackage({ lessonCount: 1 });
+  await context.holdLesson('2027-01-11T10:00');
+  const lessonId = await context.holdLesson('2027-01-12T09:00');
+  const parameters = { preferences: await context.read(getSettings), pendingLimit: 64 };
+  const listEntryTypes = async () =>
+    (await context.read(getNotificationPlan, parameters)).upcomingEntries.map(({ type }) => type);
+  expect(await listEntryTypes()).toContain('renewal');
+
+  await context.write(setItemsPaid, { items: [{ kind: 'lesson', id: lessonId }], paidAtMs: NOW_MS });
+
+  expect(await listEntryTypes()).not.toContain('renewal');
 });
 
 test('a series link outlasts a move of the last regular occurrence on iOS', async () => {
