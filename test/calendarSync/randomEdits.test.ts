@@ -87,6 +87,7 @@ const EXAMPLES = [
   ['addEvent 15 45', 'replaceAllIds + removeEvent 39', 'renameStudent 1'],
   ['addEvent + cancelLesson', 'addEvent + advanceClock 2', 'addEvent', 'moveEvent 18 14'],
   ['archiveStudent + moveEvent 0 2'],
+  ['moveEvent 53 6 + saveNote 29', 'addEvent 27', 'advanceClock 24'],
   [
     'moveEvent 0 17',
     'moveEvent 21 12',

@@ -87,6 +87,14 @@ class OccupiedSlots {
   }
 }
 
+/** A held lesson keeps its slot even when its own event has moved out of the read. */
+function hasHeldLesson(lessons: SyncLesson[], { studentId, startTimeMs }: SyncedLessonFields): boolean {
+  return lessons.some(
+    (lesson) =>
+      lesson.startTimeMs === startTimeMs && lesson.studentId === studentId && lesson.status === 'held',
+  );
+}
+
 /** An account resync replaces a calendar's id. The lessons that were relinked reveal the new one. */
 function findReplacedCalendarIds(
   pairs: EventPair[],
@@ -162,7 +170,7 @@ export function planLessonChanges(
     occupiedSlots.addPair(pair, studentId, fields.startTimeMs);
     if (fields.eventStartTimeMs !== null) occupiedSlots.addPair(pair, studentId, fields.eventStartTimeMs);
     if (lesson) addRowUpdate(changes, lesson, fields);
-    else changes.inserts.push(fields);
+    else if (!hasHeldLesson(input.lessons, fields)) changes.inserts.push(fields);
   }
 
   planUnpairedLessons(changes, pairs, input);
