@@ -166,7 +166,7 @@ const useStyles = createStylesHook(({ colors }) => ({
   maximum: { alignSelf: 'flex-end' },
   plot: { height: PLOT_HEIGHT, gap: 0 },
   column: { flex: 1, height: '100%', alignItems: 'center', justifyContent: 'flex-end' },
-  selectedColumn: { borderRadius: 8, backgroundColor: colors.border },
+  selectedColumn: { borderRadius: 8, boxShadow: `0 0 0 1.5px ${colors.textSecondary}` },
   bar: { width: '72%', maxWidth: 22, borderRadius: 8, justifyContent: 'flex-end', overflow: 'hidden' },
   emptyBar: { height: 3, backgroundColor: colors.surfaceMuted },
   pendingFill: { ...StyleSheet.absoluteFill, backgroundColor: colors.accent, opacity: 0.28 },
