@@ -15,9 +15,9 @@ test('imports an exported file into a fresh install, and keeps it after a reload
   await (await choosingFile).setFiles(exportPath);
   await page.getByTestId('system-dialog').getByRole('button', { name: 'Restore' }).click();
   await expect(page.getByText('Backup restored')).toBeVisible();
-  await expect(page.getByText('Lucía Ortega').first()).toBeVisible();
+  await expect(page.getByText('Lucía Ortega').filter({ visible: true }).first()).toBeVisible();
   await expect(page.getByText('Calendar access is off')).toHaveCount(0);
   await page.reload();
 
-  await expect(page.getByText('Lucía Ortega').first()).toBeVisible();
+  await expect(page.getByText('Lucía Ortega').filter({ visible: true }).first()).toBeVisible();
 });

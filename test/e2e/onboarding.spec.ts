@@ -14,6 +14,6 @@ test('takes a tutor with 30 students from install to Today in six taps', async (
   await pressButtons(page, ['Continue', 'Add 31 students', 'Turn on reminders']);
 
   await expect(page.getByText('6 lessons today')).toBeVisible();
-  await expect(page.getByText('Inés Ivanov').first()).toBeVisible();
+  await expect(page.getByText('Inés Ivanov').filter({ visible: true }).first()).toBeVisible();
   await expect(page.getByText('No student yet')).toHaveCount(0);
 });

@@ -19,6 +19,16 @@ captureScreens('onboarding', { scenario: 'first-run' }, async ({ page, t, captur
 });
 
 captureScreens(
+  'onboarding without the calendar',
+  { scenario: 'first-run' },
+  async ({ t, captureScreen, pressButton }) => {
+    await pressButton(t('onboarding.welcome.start'));
+    await pressButton(t('onboarding.notNow'));
+    await captureScreen('onboarding-profile-without-calendar');
+  },
+);
+
+captureScreens(
   'find students',
   { scenario: 'free-limit' },
   async ({ page, captureScreen, captureLoadError, openRoute }) => {

@@ -16,7 +16,7 @@ export const lessonForm = {
   endDateLateError: 'A series can last up to {{years}} years.',
   calendar: 'Calendar',
   appOnly: 'Only in this app',
-  noCalendarHint: 'No calendar is available to add it to. Reminders and earnings still work.',
+  noCalendarHint: 'No calendar is available. Reminders and earnings still work.',
   overlapTitle_one: 'Overlaps another event',
   overlapTitle_other: 'Overlaps {{count}} other events',
   add: 'Add lesson',

@@ -11,7 +11,7 @@ export const settings = {
   aboutYou: 'About you',
   tutorName: 'Your name',
   notSet: 'Not set',
-  tutorNameHint: 'As booking tools write it in your calendar, so that it isn’t taken for a student’s.',
+  tutorNameHint: 'As it appears in your bookings, so it isn’t mistaken for a student’s name.',
   language: 'Language',
   followPhone: 'Same as the phone',
   dictationLanguage: 'Dictation language',
@@ -66,7 +66,7 @@ export const settings = {
     title: 'Privacy',
     subtitle: 'No account, no tracking',
     heading: 'Your notes are yours alone',
-    message: 'We collect nothing, so we have nothing to lose or sell.',
+    message: 'We collect nothing, so there’s nothing for us to lose or sell.',
     points: {
       device: {
         title: 'Stored on your phone',

@@ -8,7 +8,7 @@ export const findStudents: typeof english = {
   add_other: 'Añadir {{count}} estudiantes',
   added_one: 'Has añadido {{count}} estudiante',
   added_other: 'Has añadido {{count}} estudiantes',
-  unlockAndAdd: 'Desbloquear y añadir {{count}}',
+  unlockToAdd: 'Desbloquear para añadir',
   unsure: '{{count}} eventos · quizá no sean clases',
   emptySelection: 'Marca al menos un nombre',
   limitTitle: '{{limit}} estudiantes gratis',

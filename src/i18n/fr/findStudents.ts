@@ -8,7 +8,7 @@ export const findStudents: typeof english = {
   add_other: 'Ajouter {{count}} élèves',
   added_one: 'Vous avez ajouté {{count}} élève',
   added_other: 'Vous avez ajouté {{count}} élèves',
-  unlockAndAdd: 'Débloquer et ajouter {{count}}',
+  unlockToAdd: 'Débloquer pour ajouter',
   unsure: '{{count}} événements · peut-être pas des cours',
   emptySelection: 'Cochez au moins un nom',
   limitTitle: 'Gratuit jusqu’à {{limit}} élèves',

@@ -47,7 +47,7 @@ export const ProposalPicker = observer(function ProposalPicker(props: ProposalPi
     onAdded();
   });
 
-  const addLabel = t(needsUnlock ? 'findStudents.unlockAndAdd' : 'findStudents.add', { count });
+  const addLabel = t(needsUnlock ? 'findStudents.unlockToAdd' : 'findStudents.add', { count });
 
   return (
     <Screen

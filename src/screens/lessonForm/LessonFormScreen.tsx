@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { findEditableLesson, getLessonFormOptions, type EditableLesson } from '../../database/appLessons';
 import type { LocalDate } from '../../domain/localDate';
 import { useLiveQuery } from '../../stores/useLiveQuery';
+import { useRetainedQuery } from '../../stores/useRetainedQuery';
 import { EmptyState } from '../../ui/EmptyState';
 import { QueryView } from '../../ui/QueryView';
 import { Screen } from '../../ui/Screen';
@@ -26,10 +27,11 @@ type LessonFormParams = {
 const NewLessonScreen = observer(function NewLessonScreen({
   studentId,
   date,
-}: LessonFormParams): ReactElement {
+  onRetry,
+}: LessonFormParams & { onRetry: () => void }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const optionsQuery = useLiveQuery(getLessonFormOptions, { studentId });
+  const optionsQuery = useRetainedQuery(useLiveQuery(getLessonFormOptions, { studentId }));
   const calendarsQuery = useDeviceCalendars();
   const options = optionsQuery.data;
 
@@ -42,7 +44,7 @@ const NewLessonScreen = observer(function NewLessonScreen({
   }
   return (
     <Screen header={{ navigationButton: 'close', title: t('lessonForm.addTitle') }}>
-      <QueryView query={optionsQuery}>
+      <QueryView query={{ ...optionsQuery, retry: onRetry }}>
         {({ students }) =>
           students.length === 0 && (
             <EmptyState
@@ -95,8 +97,10 @@ function ExistingLessonScreen({
 
 export function LessonFormScreen({ route }: StaticScreenProps<LessonFormParams>): ReactElement {
   const { lessonId } = route.params;
+  // A retry remounts the screen, so that the form waits for the calendars again before it selects one.
+  const [retryCount, setRetryCount] = useState(0);
   return lessonId === undefined ? (
-    <NewLessonScreen {...route.params} />
+    <NewLessonScreen key={retryCount} {...route.params} onRetry={() => setRetryCount(retryCount + 1)} />
   ) : (
     <ExistingLessonScreen {...route.params} lessonId={lessonId} />
   );

@@ -95,7 +95,7 @@ test('opens Unlock when a sixth student is ticked in the free version', async ()
   await openStudentsStep('first-run');
 
   await pressByRole('checkbox', /Noor/);
-  await pressButton('Unlock to add 6');
+  await pressButton('Unlock to continue');
 
   expect(await screen.findByText('Room for every student')).toBeOnTheScreen();
 });
