@@ -62,7 +62,7 @@ const FORMS = [
     name: 'lesson price',
     async openForm(context) {
       await renderApp(context, 'LessonPrice', { lessonId: context.lessonId });
-      await pressByRole('radio', 'Own price');
+      await pressByRole('radio', 'Special');
     },
     fields: { Price: '45' },
     writePattern: /^update "lessons" set "is_trial"/,
