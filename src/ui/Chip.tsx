@@ -2,12 +2,15 @@ import type { LucideIcon } from 'lucide-react-native';
 import Check from 'lucide-react-native/icons/check';
 import type { ReactElement } from 'react';
 import { useServices } from '../stores/useStores';
-import { InlineIcon } from './Icon';
+import { Icon, InlineIcon } from './Icon';
 import { SelectionFill } from './SelectionFill';
 import { Text } from './Text';
 import { radius, spacing } from './theme/tokens';
 import { createStylesHook } from './theme/useTheme';
 import { Touchable } from './Touchable';
+
+const CHECK_SIZE = 14;
+const CHECK_GAP = 2;
 
 interface ChipProps {
   label: string;
@@ -34,7 +37,8 @@ export function Chip({
   const styles = useStyles();
   const { haptics } = useServices();
   const color = isSelected ? 'onAccent' : 'text';
-  const visibleIcon = role === 'checkbox' && isSelected ? Check : icon;
+  const isCheckbox = role === 'checkbox';
+  const hasCheck = isCheckbox && isSelected;
 
   function handlePress(): void {
     haptics.playFeedback('selection');
@@ -48,10 +52,11 @@ export function Chip({
       aria-checked={role === 'button' ? undefined : isSelected}
       hitSlop={spacing.xs}
       onPress={handlePress}
-      style={[styles.chip, styles[variant]]}
+      style={[styles.chip, styles[variant], isCheckbox && styles.checkbox, hasCheck && styles.checked]}
     >
       <SelectionFill isSelected={isSelected} />
-      {visibleIcon && <InlineIcon icon={visibleIcon} size={15} color={color} />}
+      {hasCheck && <Icon icon={Check} size={CHECK_SIZE} color={color} />}
+      {icon && !hasCheck && <InlineIcon icon={icon} size={15} color={color} />}
       <Text variant="secondary" color={color} style={styles.label}>
         {label}
       </Text>
@@ -70,6 +75,9 @@ const useStyles = createStylesHook(({ colors }) => ({
     paddingVertical: spacing.xs,
     borderRadius: radius.full,
   },
+  checkbox: { gap: CHECK_GAP, paddingHorizontal: spacing.lg },
+  // The check mark takes its width from the padding, so that a tap does not reflow the other chips.
+  checked: { paddingHorizontal: spacing.lg - (CHECK_SIZE + CHECK_GAP) / 2 },
   muted: { backgroundColor: colors.surfaceMuted },
   surface: { backgroundColor: colors.surface },
   dashed: { borderWidth: 1, borderStyle: 'dashed', borderColor: colors.textSecondary },

@@ -22,7 +22,7 @@ export function FrequencyBar({ label, count, maxCount }: FrequencyBarProps): Rea
   );
 
   return (
-    <Row accessible gap="md" shouldWrap style={styles.row}>
+    <Row accessible gap={isCompact ? 'xs' : 'md'} shouldWrap>
       <Text style={styles.label}>{label}</Text>
       {!isCompact && bar}
       <Text variant="secondary" color="textSecondary" isTabular style={styles.count}>
@@ -34,9 +34,8 @@ export function FrequencyBar({ label, count, maxCount }: FrequencyBarProps): Rea
 }
 
 const styles = StyleSheet.create({
-  row: { rowGap: spacing.xs },
   label: { flex: 3 },
   bar: { flex: 2 },
-  fullWidth: { width: '100%' },
+  fullWidth: { width: '100%', marginBottom: spacing.xs },
   count: { minWidth: 16, textAlign: 'right' },
 });

@@ -109,6 +109,8 @@ const useStyles = createStylesHook(({ colors }) => ({
     borderTopLeftRadius: radius.sheet,
     borderTopRightRadius: radius.sheet,
     backgroundColor: colors.background,
+    // Separates the panel from the backdrop in the dark color scheme.
+    boxShadow: `0 -1px 0 ${colors.border}`,
   },
   header: { padding: spacing.lg, paddingLeft: spacing.lg + spacing.xs, paddingBottom: spacing.md },
   content: { paddingHorizontal: spacing.lg, paddingBottom: spacing.xs, gap: spacing.md },

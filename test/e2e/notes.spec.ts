@@ -31,3 +31,15 @@ test('restores a draft after a reload and saves it offline', async ({ page, cont
 
   await expect(page.getByText('Note saved')).toBeVisible();
 });
+
+test('keeps the other tags in position when one is selected', async ({ page }) => {
+  await openPreview(page);
+  await page.getByRole('button', { name: 'Write note' }).click();
+  const [firstTag, secondTag] = [page.getByRole('checkbox').nth(0), page.getByRole('checkbox').nth(1)];
+  const expectedBox = await secondTag.boundingBox();
+
+  await firstTag.click();
+
+  await expect(firstTag).toBeChecked();
+  expect((await secondTag.boundingBox()).x).toBeCloseTo(expectedBox.x, 0);
+});

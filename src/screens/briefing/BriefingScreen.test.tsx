@@ -71,6 +71,16 @@ test('has a state for a first lesson', async () => {
   expect(await screen.findByText('Your first lesson together')).toBeOnTheScreen();
 });
 
+test('does not ask for a note on a first lesson that has one', async () => {
+  const context = await createLessonInProgress();
+
+  await renderApp(context, 'Briefing', { lessonId: context.previousLesson.id });
+
+  expect(
+    await screen.findByText('The note from this lesson will appear in the next briefing.'),
+  ).toBeOnTheScreen();
+});
+
 test.each(['Briefing', 'NoteEditor', 'LessonTimer'])(
   '%s has a state for a deleted lesson',
   async (routeName) => {

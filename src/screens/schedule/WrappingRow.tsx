@@ -1,19 +1,22 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Row } from '../../ui/Stack';
 import { spacing } from '../../ui/theme/tokens';
 
+const MAX_WIDTH_SCALE = 1.3;
+
 interface WrappingRowProps {
-  /** `actions` move to a second line when `children` would have less width than this. */
+  /** `actions` move to a second line when `children` would have less width than this, scaled for large text. */
   minContentWidth: number;
   actions: ReactNode;
   children: ReactNode;
 }
 
 export function WrappingRow({ minContentWidth, actions, children }: WrappingRowProps): ReactElement {
+  const flexBasis = minContentWidth * Math.min(useWindowDimensions().fontScale, MAX_WIDTH_SCALE);
   return (
     <Row gap="xs" shouldWrap style={styles.row}>
-      <View style={[styles.content, { flexBasis: minContentWidth }]}>{children}</View>
+      <View style={[styles.content, { flexBasis }]}>{children}</View>
       <Row style={styles.actions}>{actions}</Row>
     </Row>
   );
