@@ -160,9 +160,7 @@ describe.each(FORMS)(
       await waitUntilSaved(context);
     });
 
-    // Known fault: LessonFormScreen unmounts the new lesson form after a failed refresh.
-    const testRefresh = saveLabel === 'Add lesson' ? test.failing : test;
-    testRefresh('keeps its input when a refresh of its data fails', async () => {
+    test('keeps its input when a refresh of its data fails', async () => {
       const context = await fillForm();
 
       await failNextRefresh(context, context.statementSpy);
