@@ -71,7 +71,7 @@ export const studentImport: typeof english = {
   },
   limitTitle_one: 'Il reste {{count}} place active',
   limitTitle_other: 'Il reste {{count}} places actives',
-  limitReachedTitle: 'Plus de place active',
+  limitReachedTitle: 'Limite gratuite atteinte',
   limitMessage:
     'La version gratuite permet de suivre {{limit}} élèves à la fois. Cochez vos élèves du moment.',
   limitReachedMessage:

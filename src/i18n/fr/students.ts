@@ -24,7 +24,7 @@ export const students: typeof english = {
   archivedBadge: 'Aux archives',
   find: 'Trouver mes élèves',
   findHint: 'À partir des cours de votre calendrier',
-  import: 'Importer une feuille de calcul',
+  import: 'Importer un fichier',
   importHint: 'CSV ou Excel',
   archiveOne: 'Archiver un élève',
   archiveHint: 'Les notes et les revenus sont conservés',
