@@ -8,7 +8,7 @@ import { ListCard } from '../../ui/Card';
 import { ErrorTagPicker } from '../errorTags/ErrorTagPicker';
 import { NoteField } from './NoteField';
 
-const COLLAPSED_TAG_COUNT = 6;
+const COLLAPSED_TAG_COUNT = 5;
 
 interface FormNoteFieldProps {
   control: Control<NoteValues>;
