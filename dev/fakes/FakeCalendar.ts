@@ -8,7 +8,7 @@ import { toCalendarEvent, type CalendarPlatform, type FakeOccurrence } from './f
 
 export const TEACHING_CALENDAR_ID = 'teaching';
 export const PERSONAL_CALENDAR_ID = 'personal';
-export const HOLIDAYS_CALENDAR_ID = 'holidays';
+const HOLIDAYS_CALENDAR_ID = 'holidays';
 
 const MAX_IOS_QUERY_MS = 4 * 365 * DAY_MS;
 

@@ -31,14 +31,14 @@ const COMMISSION_BASIS_POINTS: Partial<Record<TeachingPlatform, number>> = {
   verbling: 1500,
 };
 
-export function formatSampleEventTitle({ name, platform }: SampleStudent): string {
+function formatSampleEventTitle({ name, platform }: SampleStudent): string {
   if (platform === 'preply') return `${name} - Preply lesson`;
   if (platform === 'verbling') return `Verbling lesson with ${name}`;
   return platform === 'italki' ? `italki Lesson: English - ${name}` : `Lesson with ${name}`;
 }
 
 /** Creates a lesson that has not been confirmed. */
-export function createSampleLesson(student: SampleStudent, week: number, nowMs: number): SampleLessonRow {
+function createSampleLesson(student: SampleStudent, week: number, nowMs: number): SampleLessonRow {
   const localDate = addLocalDays(toLocalDate(nowMs), student.dayOffset + week * 7);
   const startTimeMs = toTimeMs(localDate, student.startMinuteOfDay);
   return {

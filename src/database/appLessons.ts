@@ -6,6 +6,7 @@ import { matchAnyValue, selectSyncLessons } from './calendarSyncRows';
 import type { DatabaseHandle } from './Database';
 import { insertRows } from './insertRows';
 import { releasePackageCredits } from './packageCredits';
+import { RANDOM_ID } from './schema/columns';
 import { lessons } from './schema/lessons';
 import { students } from './schema/students';
 
@@ -32,7 +33,7 @@ export async function insertAppLessons(
   handle: DatabaseHandle,
   { studentId, newLessons }: { studentId: string; newLessons: NewAppLesson[] },
 ): Promise<void> {
-  const [idRow] = await handle.values<[string]>(sql`select lower(hex(randomblob(16)))`);
+  const [idRow] = await handle.values<[string]>(sql`select ${RANDOM_ID}`);
   const seriesId = newLessons.length > 1 ? idRow?.[0] : null;
   await insertRows(
     handle,

@@ -9,7 +9,7 @@ import {
 } from '../domain/packageCredit';
 import type { PriceTerms } from '../domain/priceHistory';
 import type { DatabaseHandle } from './Database';
-import { listPackageUsages } from './packageBalances';
+import { listPackageUsages, listPerLessonStudentIds } from './packageBalances';
 import { listCoverableLessons } from './packages';
 import { findCurrentPrice } from './prices';
 import { lessons } from './schema/lessons';
@@ -21,6 +21,8 @@ export interface PackageOverview {
   currentPackages: PackageUsage[];
   /** Newest first. */
   pastPackages: PackageUsage[];
+  /** The student has used all of their credit and no longer buys packages. */
+  isPayingPerLesson: boolean;
 }
 
 export interface PackageLesson {
@@ -48,7 +50,8 @@ export async function findPackageOverview(
   const openPackages = usages.filter((usage) => countRemainingCredits(usage) > 0);
   const currentPackages = openPackages.length > 0 ? openPackages : usages.slice(-1);
   const pastPackages = usages.filter((usage) => !currentPackages.includes(usage)).reverse();
-  return { balance, currentPackages, pastPackages };
+  const isPayingPerLesson = (await listPerLessonStudentIds(handle, [balance])).length > 0;
+  return { balance, currentPackages, pastPackages, isPayingPerLesson };
 }
 
 /** Oldest first. */

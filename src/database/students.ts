@@ -2,6 +2,7 @@ import { eq, isNotNull, isNull, sql } from 'drizzle-orm';
 import type { TeachingPlatform } from '../domain/platform';
 import { countAvailableStudentSlots, StudentLimitError } from '../domain/studentLimit';
 import type { DatabaseHandle } from './Database';
+import { RANDOM_ID } from './schema/columns';
 import { students, type Student } from './schema/students';
 
 /** The columns that the tutor edits. */
@@ -58,8 +59,6 @@ async function assertStudentSlots(
   const availableSlotCount = countAvailableStudentSlots({ activeStudentCount, isUnlocked });
   if (requestedCount > availableSlotCount) throw new StudentLimitError(requestedCount, availableSlotCount);
 }
-
-const RANDOM_ID = sql`lower(hex(randomblob(16)))`;
 
 // RETURNING does not guarantee row order, so the ids that price records refer to are generated before the insert.
 async function generateIds(handle: DatabaseHandle, idCount: number): Promise<string[]> {

@@ -1,10 +1,6 @@
+import type { TimeSpan } from './calendarEvent';
 import type { LessonStatus } from './lessonStatus';
 import { MINUTE_MS } from './localDate';
-
-interface TimeSpan {
-  startTimeMs: number;
-  endTimeMs: number;
-}
 
 interface LessonState extends TimeSpan {
   status: LessonStatus;

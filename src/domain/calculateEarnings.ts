@@ -1,3 +1,4 @@
+import { indexByKey } from './indexByKey';
 import type { LessonAmount } from './lessonAmount';
 import type { EarningsCategory } from './lessonCharge';
 import type { LessonStatus } from './lessonStatus';
@@ -77,14 +78,7 @@ function sumLessons(lessons: PricedLesson[]): CategoryTotals {
 }
 
 function groupLessons(lessons: PricedLesson[], getKey: (lesson: PricedLesson) => string): LessonGroup[] {
-  const groups = new Map<string, LessonGroup>();
-  for (const lesson of lessons) {
-    const key = getKey(lesson);
-    const group = groups.get(key);
-    if (group) group.push(lesson);
-    else groups.set(key, [lesson]);
-  }
-  return [...groups.values()];
+  return [...indexByKey(lessons, getKey).values()];
 }
 
 /** The net amount and lesson count that are not earned yet. */

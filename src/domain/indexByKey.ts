@@ -1,6 +1,9 @@
 /** Groups `items` in their original order. Hermes lacks Map.groupBy. */
-export function indexByKey<Item, Key>(items: Item[], getKey: (item: Item) => Key): Map<Key, Item[]> {
-  const index = new Map<Key, Item[]>();
+export function indexByKey<Item, Key>(
+  items: Item[],
+  getKey: (item: Item) => Key,
+): Map<Key, [Item, ...Item[]]> {
+  const index = new Map<Key, [Item, ...Item[]]>();
   for (const item of items) {
     const key = getKey(item);
     const siblings = index.get(key);

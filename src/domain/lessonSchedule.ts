@@ -19,7 +19,7 @@ export interface LessonTime {
   durationMinutes: number;
 }
 
-export function toLessonSpan({ date, minuteOfDay, durationMinutes }: LessonTime): TimeSpan {
+function toLessonSpan({ date, minuteOfDay, durationMinutes }: LessonTime): TimeSpan {
   const startTimeMs = toTimeMs(date, minuteOfDay);
   return { startTimeMs, endTimeMs: startTimeMs + durationMinutes * MINUTE_MS };
 }

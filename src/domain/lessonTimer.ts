@@ -1,6 +1,6 @@
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from './localDate';
 
-export const MAX_OVERTIME_MS = 30 * MINUTE_MS;
+const MAX_OVERTIME_MS = 30 * MINUTE_MS;
 export const MAX_PAUSE_MS = HOUR_MS;
 
 export interface LessonTimer {

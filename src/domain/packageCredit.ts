@@ -47,7 +47,7 @@ export function calculateRemainingValue(usage: PackageUsage): number {
  * Dividing the remaining value by the remaining credits makes the shares sum to the price, in whichever order
  * credits are returned and used again.
  */
-export function calculateNextShare(usage: PackageUsage): number {
+function calculateNextShare(usage: PackageUsage): number {
   return Math.ceil(calculateRemainingValue(usage) / countRemainingCredits(usage));
 }
 

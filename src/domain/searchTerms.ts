@@ -1,6 +1,6 @@
 import { normalizeText } from './normalizeText';
 
-export const MAX_SEARCH_TERM_COUNT = 12;
+const MAX_SEARCH_TERM_COUNT = 12;
 
 // The same Unicode categories as the tokenizer in searchIndex.sql.
 const CASED_WORD_PATTERN = /[\p{Lu}\p{Ll}\p{Lt}\p{N}][\p{Lu}\p{Ll}\p{Lt}\p{N}\u0300-\u036f]*/gu;

@@ -1,4 +1,4 @@
-export const MIN_REGULAR_LESSON_COUNT = 2;
+const MIN_REGULAR_LESSON_COUNT = 2;
 export const SNOOZE_DURATION_DAYS = 30;
 
 /** The sections of the At Risk screen, in display order. Only "atRisk" counts in badges and filters. */

@@ -4,7 +4,7 @@ import type { NoteValues } from '../domain/noteContent';
 import type { RootStore } from './RootStore';
 
 /** The longest time from a change to its write. Further changes do not postpone the write. */
-export const AUTOSAVE_DELAY_MS = 600;
+const AUTOSAVE_DELAY_MS = 600;
 
 export type DraftStatus = 'none' | 'saved' | 'failed';
 

@@ -65,5 +65,3 @@ export const homework = sqliteTable(
   },
   (table) => [index('homework_by_student').on(table.studentId, table.doneAtMs)],
 );
-
-export type Note = typeof notes.$inferSelect;

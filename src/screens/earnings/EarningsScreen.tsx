@@ -1,7 +1,6 @@
-import { useFocusEffect } from '@react-navigation/native';
 import Share from 'lucide-react-native/icons/share';
 import { observer } from 'mobx-react-lite';
-import { useCallback, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { getEarningsOverview } from '../../database/earningsOverview';
 import { containsDate, getEarningsPeriod, PERIOD_UNITS, type PeriodUnit } from '../../domain/earningsPeriod';
@@ -9,6 +8,7 @@ import type { LocalDate } from '../../domain/localDate';
 import { useFormatters } from '../../stores/useFormatters';
 import { useLiveQuery } from '../../stores/useLiveQuery';
 import { useStores } from '../../stores/useStores';
+import { useVisibleCalendarRange } from '../../stores/useVisibleCalendarRange';
 import { Button } from '../../ui/Button';
 import { IconButton } from '../../ui/IconButton';
 import { QueryView } from '../../ui/QueryView';
@@ -23,7 +23,7 @@ import { useExportEarnings } from './useExportEarnings';
 export const EarningsScreen = observer(function EarningsScreen(): ReactElement {
   const { t } = useTranslation();
   const { firstWeekdayIndex } = useFormatters();
-  const { clock, calendar } = useStores();
+  const { clock } = useStores();
   const [unit, setUnit] = useState<PeriodUnit>('month');
   // null follows today's date.
   const [selectedDate, setSelectedDate] = useState<LocalDate | null>(null);
@@ -31,10 +31,7 @@ export const EarningsScreen = observer(function EarningsScreen(): ReactElement {
   const query = useLiveQuery(getEarningsOverview, { period, nowMs: clock.minuteStartMs });
   const exportEarnings = useExportEarnings(period);
 
-  const { startDate, endDate } = period;
-  useFocusEffect(
-    useCallback(() => calendar.setVisibleRange({ startDate, endDate }), [calendar, startDate, endDate]),
-  );
+  useVisibleCalendarRange(period);
 
   function selectDate(date: LocalDate): void {
     setSelectedDate(

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { findPackageStatus } from '../../database/packageStatus';
+import { findPackageOverview } from '../../database/packageOverview';
 import { useLiveQuery } from '../../stores/useLiveQuery';
 import { Badge } from '../../ui/Badge';
 import { Card } from '../../ui/Card';
@@ -13,7 +13,7 @@ import { RenewalButtons } from './RenewalButtons';
 /** Shows no amount, because a student may see it. Renders nothing for a student who does not use packages. */
 export function PackageStatusCard({ studentId }: { studentId: string }): ReactElement | null {
   const { t } = useTranslation();
-  const overview = useLiveQuery(findPackageStatus, { studentId }).data;
+  const overview = useLiveQuery(findPackageOverview, { studentId }).data;
   if (!overview || overview.isPayingPerLesson) return null;
 
   const { balance, currentPackages } = overview;

@@ -4,7 +4,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import Ticket from 'lucide-react-native/icons/ticket';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { findPackageStatus, type PackageStatus } from '../../database/packageStatus';
+import { findPackageOverview, type PackageOverview } from '../../database/packageOverview';
 import { countRemainingCredits, type PackageUsage } from '../../domain/packageCredit';
 import { useFormatters } from '../../stores/useFormatters';
 import { useLiveQuery } from '../../stores/useLiveQuery';
@@ -110,7 +110,7 @@ function PastPackageRow({ usage }: { usage: PackageUsage }): ReactElement {
   );
 }
 
-function PackageList({ status, onAdd }: { status: PackageStatus; onAdd: () => void }): ReactElement {
+function PackageList({ status, onAdd }: { status: PackageOverview; onAdd: () => void }): ReactElement {
   const { t } = useTranslation();
   const { balance, currentPackages, isPayingPerLesson } = status;
   const pastPackages = isPayingPerLesson ? [...currentPackages, ...status.pastPackages] : status.pastPackages;
@@ -149,7 +149,7 @@ function PackageList({ status, onAdd }: { status: PackageStatus; onAdd: () => vo
 export function PackageTab({ studentId }: { studentId: string }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const query = useLiveQuery(findPackageStatus, { studentId });
+  const query = useLiveQuery(findPackageOverview, { studentId });
   const openNewPackage = (): void => navigation.navigate('PackageForm', { studentId });
 
   return (

@@ -8,7 +8,7 @@ import { parseAmount } from '../../domain/parseAmount';
 import type { Translate } from '../../i18n/translator';
 import { getAmountErrorMessage } from '../prices/priceSchema';
 
-export const MAX_PACKAGE_LESSON_COUNT = 500;
+const MAX_PACKAGE_LESSON_COUNT = 500;
 const DEFAULT_LESSON_COUNT = 10;
 const DEFAULT_RENEWAL_THRESHOLD = 1;
 
