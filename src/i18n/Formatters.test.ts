@@ -35,3 +35,10 @@ test('includes the year in a date that is far from today', () => {
 test('starts the week on Sunday in the United States', () => {
   expect(createFormatters('es', 'US').firstWeekdayIndex).toBe(0);
 });
+
+test.each([
+  ['2027-01-01', 'vendredi 1er janvier'],
+  ['2027-01-21', 'jeudi 21 janvier'],
+])('writes %s in French as %s', (date, expectedText) => {
+  expect(createFormatters('fr', 'FR').formatDate(date, 'long')).toBe(expectedText);
+});

@@ -58,7 +58,9 @@ export class Formatters {
     const dateFormat =
       this.dateFormats.get(style) ?? new Intl.DateTimeFormat(this.languageTag, DATE_STYLES[style]);
     this.dateFormats.set(style, dateFormat);
-    return dateFormat.format(toTimeMs(date));
+    const dateText = dateFormat.format(toTimeMs(date));
+    // French writes the first of a month as an ordinal, which Intl does not.
+    return this.language === 'fr' ? dateText.replace(/\b1(?=\s\p{L})/u, '1er') : dateText;
   };
 
   /** "Today", "Yesterday", "Tomorrow", or a short date that includes the year when it is far from `todayDate`. */

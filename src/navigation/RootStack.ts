@@ -14,6 +14,7 @@ import { MessagePreviewScreen } from '../screens/message/MessagePreviewScreen';
 import { NoteEditorScreen } from '../screens/note/NoteEditorScreen';
 import { OnboardingScreen } from '../screens/onboarding/OnboardingScreen';
 import { PackageFormScreen } from '../screens/packages/PackageFormScreen';
+import { FirstPricesScreen } from '../screens/prices/FirstPricesScreen';
 import { LessonPriceScreen } from '../screens/prices/LessonPriceScreen';
 import { PriceFormScreen } from '../screens/prices/PriceFormScreen';
 import { ReportScreen } from '../screens/report/ReportScreen';
@@ -25,6 +26,7 @@ import { StudentFormScreen } from '../screens/studentForm/StudentFormScreen';
 import { StudentImportScreen } from '../screens/studentImport/StudentImportScreen';
 import { LessonTimerScreen } from '../screens/timer/LessonTimerScreen';
 import { UnlockScreen } from '../screens/unlock/UnlockScreen';
+import { StudentUnpaidScreen } from '../screens/unpaid/StudentUnpaidScreen';
 import { UnpaidScreen } from '../screens/unpaid/UnpaidScreen';
 import { MainDrawer } from './MainDrawer';
 import { useIsOnboardingComplete, useIsOnboardingPending } from './useIsOnboardingComplete';
@@ -47,6 +49,7 @@ export const RootStack = createNativeStackNavigator({
         ErrorTags: ErrorTagsScreen,
         EarningsLessons: EarningsLessonsScreen,
         Unpaid: UnpaidScreen,
+        StudentUnpaid: StudentUnpaidScreen,
         Report: ReportScreen,
         DailySummary: DailySummaryScreen,
         FindStudents: FindStudentsScreen,
@@ -69,6 +72,7 @@ export const RootStack = createNativeStackNavigator({
         StudentForm: StudentFormScreen,
         PackageForm: PackageFormScreen,
         PriceForm: PriceFormScreen,
+        FirstPrices: FirstPricesScreen,
         LessonPrice: LessonPriceScreen,
         MessagePreview: MessagePreviewScreen,
         Unlock: UnlockScreen,

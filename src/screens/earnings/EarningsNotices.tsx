@@ -34,7 +34,7 @@ const UnpricedNotice = observer(function UnpricedNotice({
       label={t('earnings.unpriced', { count: lessonCount })}
       onPress={() =>
         hasUnpricedStudents
-          ? navigation.navigate('PriceForm')
+          ? navigation.navigate('FirstPrices')
           : navigation.navigate('EarningsLessons', { ...range, filter: 'unpriced' })
       }
     />

@@ -26,7 +26,7 @@ export const NoPricesState = observer(function NoPricesState({
   const setPricesAction = {
     label: t('prices.setPrices'),
     icon: Tag,
-    onPress: () => navigation.navigate('PriceForm'),
+    onPress: () => navigation.navigate('FirstPrices'),
   };
   const openStudentsAction = {
     label: t('earnings.openStudents'),

@@ -20,7 +20,6 @@ import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { FormLoader, MoneyFormScreen } from './MoneyFormScreen';
 import { EffectiveDateCard } from './EffectiveDateCard';
-import { FirstPricesScreen } from './FirstPricesScreen';
 import { PriceFields } from './PriceFields';
 import { createPriceSchema, getPriceFormValues } from './priceSchema';
 import { useCloseForm } from './useCloseForm';
@@ -127,14 +126,7 @@ const PriceForm = observer(function PriceForm(props: PriceFormParameters & Price
   );
 });
 
-function StudentPriceScreen(parameters: PriceFormParameters): ReactElement {
-  const query = useLiveQuery(getPriceFormData, { studentId: parameters.studentId });
-  return <FormLoader query={query}>{(data) => <PriceForm {...parameters} {...data} />}</FormLoader>;
-}
-
-/** Edits one student's price, or without parameters sets the prices of all students who have none. */
-export function PriceFormScreen({
-  route,
-}: StaticScreenProps<Readonly<PriceFormParameters> | undefined>): ReactElement {
-  return route.params ? <StudentPriceScreen {...route.params} /> : <FirstPricesScreen />;
+export function PriceFormScreen({ route }: StaticScreenProps<Readonly<PriceFormParameters>>): ReactElement {
+  const query = useLiveQuery(getPriceFormData, { studentId: route.params.studentId });
+  return <FormLoader query={query}>{(data) => <PriceForm {...route.params} {...data} />}</FormLoader>;
 }

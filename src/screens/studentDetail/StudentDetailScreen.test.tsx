@@ -111,7 +111,7 @@ test('opens what the student owes', async () => {
 
   await pressButton('Owes €30.00');
 
-  expect(navigationRef.getCurrentRoute()).toMatchObject({ name: 'Unpaid', params: { studentId } });
+  expect(navigationRef.getCurrentRoute()).toMatchObject({ name: 'StudentUnpaid', params: { studentId } });
 });
 
 test('undoes archiving even with more than five active students', async () => {

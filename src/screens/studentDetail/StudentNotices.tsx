@@ -28,7 +28,7 @@ export function StudentNotices({ overview }: { overview: StudentOverview }): Rea
         <Notice
           icon={Wallet}
           label={t('students.owesBadge', { amount: unpaidAmounts.map(formatMoney).join(' + ') })}
-          onPress={() => navigation.navigate('Unpaid', { studentId })}
+          onPress={() => navigation.navigate('StudentUnpaid', { studentId })}
         />
       )}
       {needsPrice && (

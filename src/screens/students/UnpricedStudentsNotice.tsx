@@ -20,7 +20,7 @@ export const UnpricedStudentsNotice = observer(function UnpricedStudentsNotice()
     <Notice
       icon={Tag}
       label={t('students.unpriced', { count })}
-      onPress={() => navigation.navigate('PriceForm')}
+      onPress={() => navigation.navigate('FirstPrices')}
     />
   );
 });

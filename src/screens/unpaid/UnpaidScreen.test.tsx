@@ -42,7 +42,7 @@ test('lowers the balance when one lesson is marked as paid', async () => {
 
 test('marks the lessons beyond the loaded page as paid too', async () => {
   const context = await createMoneyScreenContext({ lessons: Array(31).fill(HELD_LESSONS[0]) });
-  await renderApp(context, 'Unpaid', { studentId: context.studentId });
+  await renderApp(context, 'StudentUnpaid', { studentId: context.studentId });
 
   await pressButton('All paid: Lucía Ortega');
 

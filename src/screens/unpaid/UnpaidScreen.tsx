@@ -1,4 +1,4 @@
-import { StackActions, useNavigation, type StaticScreenProps } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -9,7 +9,6 @@ import { QueryView } from '../../ui/QueryView';
 import { Screen, ScreenList } from '../../ui/Screen';
 import { spacing } from '../../ui/theme/tokens';
 import { DebtorCard } from './DebtorCard';
-import { UnpaidItemList } from './UnpaidItemList';
 import { UnpaidTotalCard } from './UnpaidTotalCard';
 
 function DebtorList(): ReactElement {
@@ -34,7 +33,7 @@ function DebtorList(): ReactElement {
             <View style={styles.card}>
               <DebtorCard
                 debtor={debtor}
-                onPress={() => navigation.dispatch(StackActions.push('Unpaid', { studentId: debtor.id }))}
+                onPress={() => navigation.navigate('StudentUnpaid', { studentId: debtor.id })}
               />
             </View>
           )}
@@ -44,12 +43,11 @@ function DebtorList(): ReactElement {
   );
 }
 
-/** Lists the students who owe something, or with `studentId` that student's items. */
-export function UnpaidScreen({ route }: StaticScreenProps<{ studentId: string } | undefined>): ReactElement {
+export function UnpaidScreen(): ReactElement {
   const { t } = useTranslation();
   return (
     <Screen header={{ title: t('unpaid.title') }}>
-      {route.params ? <UnpaidItemList studentId={route.params.studentId} /> : <DebtorList />}
+      <DebtorList />
     </Screen>
   );
 }
