@@ -3,6 +3,7 @@ import { SECOND_MS, toLocalDate, toTimeMs } from '../../src/domain/localDate';
 import { createFakeServices, type FakeServices, type HostServices } from '../fakes/createFakeServices';
 import { seedScenario } from '../scenarios/seedScenario';
 import { BrowserDateTimePicker } from './BrowserDateTimePicker';
+import { captureBrowserView } from './captureBrowserView';
 import { createBrowserStorage, type BrowserStorage } from './createBrowserStorage';
 import type { PreviewOptions } from './previewOptions';
 import { selectBrowserFile } from './selectBrowserFile';
@@ -42,6 +43,7 @@ export async function createPreviewServices(options: PreviewOptions): Promise<Pr
   services.deviceLocale.setLanguageTag(languageTag);
   services.filePicker.selectFile = selectBrowserFile;
   services.photoPicker.selectPhoto = selectBrowserPhoto;
+  services.viewCapture.captureView = captureBrowserView;
 
   if (localStorage.getItem(SCENARIO_STORAGE_KEY) === scenarioName) {
     restoreFakeStates(services);

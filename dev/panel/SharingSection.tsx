@@ -1,7 +1,6 @@
 import { observer } from 'mobx-react-lite';
-import { useEffect, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import type { SharedFile } from '../../src/services/Sharing';
-import { captureBrowserView } from '../browser/captureBrowserView';
 import { getPdfSource } from '../fakes/FakePrinter';
 import { PanelSection, type SectionProps } from './PanelSection';
 
@@ -41,11 +40,6 @@ export const SharingSection = observer(function SharingSection({ services }: Sec
   const { printedDocuments } = services.printer;
   const { openedUrls } = services.links;
   const itemCount = sharedTexts.length + sharedFiles.length + printedDocuments.length + openedUrls.length;
-
-  // Only this section displays a captured image, so the fake's single pixel suffices without it.
-  useEffect(() => {
-    Object.assign(services.viewCapture, { captureView: captureBrowserView });
-  }, [services]);
 
   return (
     <PanelSection title={`Sharing (${itemCount})`} isOpen={itemCount > 0}>

@@ -1,12 +1,7 @@
-import {
-  CommonActions,
-  useFocusEffect,
-  useNavigation,
-  type StaticScreenProps,
-} from '@react-navigation/native';
+import { CommonActions, useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import Plus from 'lucide-react-native/icons/plus';
 import { observer } from 'mobx-react-lite';
-import { useCallback, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RefreshControl } from 'react-native';
 import { getScheduleData } from '../../database/schedule';
@@ -14,6 +9,7 @@ import { getWeekRange, type LocalDate } from '../../domain/localDate';
 import { useFormatters } from '../../stores/useFormatters';
 import { useLiveQuery } from '../../stores/useLiveQuery';
 import { useStores } from '../../stores/useStores';
+import { useVisibleCalendarRange } from '../../stores/useVisibleCalendarRange';
 import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
 import { QueryView } from '../../ui/QueryView';
@@ -30,21 +26,14 @@ type ScheduleScreenProps = StaticScreenProps<{ date?: LocalDate } | undefined>;
 export const ScheduleScreen = observer(function ScheduleScreen({ route }: ScheduleScreenProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { clock, calendar } = useStores();
+  const { clock } = useStores();
   const calendarBanner = useCalendarBanner();
   const refreshControlProps = useRefreshControlProps();
   const { todayDate, minuteStartMs: nowMs } = clock;
   const date = route.params?.date ?? todayDate;
   const weekRange = getWeekRange(date, useFormatters().firstWeekdayIndex);
-  const { startDate, endDate } = weekRange;
   const query = useLiveQuery(getScheduleData, { date, weekRange, nowMs });
-
-  useFocusEffect(
-    useCallback(() => {
-      calendar.setVisibleRange({ startDate, endDate });
-      return () => calendar.setVisibleRange(null);
-    }, [calendar, startDate, endDate]),
-  );
+  useVisibleCalendarRange(weekRange);
 
   function selectDate(selectedDate: LocalDate | undefined): void {
     navigation.dispatch(CommonActions.setParams({ date: selectedDate }));
