@@ -35,7 +35,7 @@ export class RootStore {
   ) {
     this.clock = new ClockStore(services);
     this.settings = new SettingsStore(database, services.deviceLocale.getLocaleSettings(), initialSettings);
-    this.permissions = new PermissionStore(services.permissions, this.clock);
+    this.permissions = new PermissionStore(services.permissions, services.deviceStorage, this.clock);
     this.toasts = new ToastStore(services.haptics, this.settings);
     this.coverPhoto = new CoverPhotoStore(database);
     this.purchase = new PurchaseStore(this);
