@@ -27,11 +27,14 @@ export async function getEarningsOverview(
   handle: DatabaseHandle,
   { period, nowMs }: { period: EarningsPeriod; nowMs: number },
 ): Promise<EarningsOverview> {
-  const earnings = await getEarnings(handle, { ...period, nowMs });
+  const [earnings, unpaidBalances] = await Promise.all([
+    getEarnings(handle, { ...period, nowMs }),
+    listUnpaidBalances(handle),
+  ]);
   return {
     ...earnings,
     period,
-    unpaidBalances: await listUnpaidBalances(handle),
+    unpaidBalances,
     hasAnyPrice: earnings.currencies.length > 0 || (await checkAnyPriceExists(handle)),
   };
 }

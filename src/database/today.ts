@@ -37,20 +37,36 @@ export async function getTodayData(
 ): Promise<TodayData> {
   const todayDate = toLocalDate(nowMs);
   const tomorrowDate = addLocalDays(todayDate, 1);
-  const todayLessons = await selectLessonSummaries(handle, {
-    condition: or(eq(lessons.localDate, todayDate), matchLessonsInProgress(nowMs)),
-  });
+  // Queued together, so that each statement does not wait for the JavaScript thread to read the previous result.
+  const [
+    todayLessons,
+    unmatchedEvents,
+    lessonsNeedingNote,
+    noteBacklog,
+    firstLessonAfterToday,
+    tomorrowDates,
+    hasAnyStudent,
+  ] = await Promise.all([
+    selectLessonSummaries(handle, {
+      condition: or(eq(lessons.localDate, todayDate), matchLessonsInProgress(nowMs)),
+    }),
+    listUnmatchedEvents(handle, { startDate: todayDate, endDate: todayDate }),
+    listLessonsNeedingNote(handle, { nowMs, limit: needingNoteLimit }),
+    getNoteBacklogCounts(handle, { nowMs }),
+    findNextLesson(handle, { fromTimeMs: toTimeMs(tomorrowDate) }),
+    listLessonDates(handle, { startDate: tomorrowDate, endDate: tomorrowDate }),
+    hasStudents(handle),
+  ]);
 
   return {
     nowMs,
     todayDate,
     lessons: await addAgendaDetails(handle, { lessons: todayLessons, nowMs }),
-    unmatchedEvents: await listUnmatchedEvents(handle, { startDate: todayDate, endDate: todayDate }),
-    lessonsNeedingNote: await listLessonsNeedingNote(handle, { nowMs, limit: needingNoteLimit }),
-    noteBacklog: await getNoteBacklogCounts(handle, { nowMs }),
-    firstLessonAfterToday: await findNextLesson(handle, { fromTimeMs: toTimeMs(tomorrowDate) }),
-    tomorrowLessonCount: (await listLessonDates(handle, { startDate: tomorrowDate, endDate: tomorrowDate }))
-      .length,
-    hasStudents: await hasStudents(handle),
+    unmatchedEvents,
+    lessonsNeedingNote,
+    noteBacklog,
+    firstLessonAfterToday,
+    tomorrowLessonCount: tomorrowDates.length,
+    hasStudents: hasAnyStudent,
   };
 }

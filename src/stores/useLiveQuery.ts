@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
+import { useLayoutEffect, useState } from 'react';
 import type { DatabaseHandle } from '../database/Database';
 import { useStores } from './useStores';
 import { watchQuery, type QueryState } from './watchQuery';
@@ -25,7 +25,8 @@ export function useLiveQuery<Data>(
   const [retryCount, setRetryCount] = useState(0);
   const serializedParameters = JSON.stringify(parameters);
 
-  useEffect(() => {
+  // A layout effect starts the query before the first frame is drawn, so SQLite works during that frame.
+  useLayoutEffect(() => {
     if (!isFocused) return undefined;
     return watchQuery(database, (handle) => query(handle, JSON.parse(serializedParameters)), setState);
   }, [database, isFocused, query, serializedParameters, retryCount]);

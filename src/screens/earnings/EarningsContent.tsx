@@ -18,6 +18,9 @@ import { EarningsNotices } from './EarningsNotices';
 import { CurrencyChips, EarningsFigures, EarningsStatistics } from './EarningsTotals';
 import type { LessonSelection } from './selectLessons';
 
+/** The rows that fit below the chart before scrolling. */
+const VISIBLE_STUDENT_COUNT = 4;
+
 interface EarningsContentProps {
   overview: EarningsOverview;
   title: ReactNode;
@@ -111,6 +114,7 @@ export const EarningsContent = observer(function EarningsContent({
   return (
     <ScreenList
       data={students}
+      initialNumToRender={VISIBLE_STUDENT_COUNT}
       keyExtractor={(student) => student.studentId}
       ListHeaderComponent={header}
       ListFooterComponent={footer}
