@@ -50,9 +50,9 @@ export async function unconfirmLesson(
   await releasePackageCredits(handle, { lessonIds: [lessonId], nowMs });
 }
 
-export async function skipLessonNote(
+export async function skipLessonNotes(
   handle: DatabaseHandle,
-  { lessonId }: { lessonId: string },
+  { lessonIds }: { lessonIds: string[] },
 ): Promise<void> {
-  await handle.update(lessons).set({ isNoteResolved: true }).where(eq(lessons.id, lessonId));
+  await handle.update(lessons).set({ isNoteResolved: true }).where(inArray(lessons.id, lessonIds));
 }

@@ -183,14 +183,10 @@ export async function countLessonsNeedingNote(
   return (await getNoteBacklogCounts(handle, parameters)).lessonCount;
 }
 
-/** The lessons that need a note and are still scheduled. */
-export async function listUnconfirmedBacklogIds(
+export async function listNoteBacklogIds(
   handle: DatabaseHandle,
   { nowMs }: { nowMs: number },
 ): Promise<string[]> {
-  const rows = await handle
-    .select({ id: lessons.id })
-    .from(lessons)
-    .where(and(matchLessonsNeedingNote(nowMs), eq(lessons.status, 'scheduled')));
+  const rows = await handle.select({ id: lessons.id }).from(lessons).where(matchLessonsNeedingNote(nowMs));
   return rows.map(({ id }) => id);
 }

@@ -10,7 +10,8 @@ export const lessonActions = {
   reinstate: 'Put back on the schedule',
   reinstated: 'Back on the schedule',
   skipNote: 'Skip the note',
-  noteSkipped: 'Note skipped',
+  notesSkipped_one: 'Note skipped',
+  notesSkipped_other: '{{count}} notes skipped',
   setPrice: 'Trial or special price',
   confirmedCharged: {
     held: 'Marked as held',

@@ -21,6 +21,7 @@ export const today = {
   startsIn: 'in {{duration}}',
   nextStartsIn: 'Next, in {{duration}}',
   openBriefing: 'Open briefing',
+  skipAllNotes: 'Skip these notes',
   needsNote: 'Needs a note',
   showMore: 'Show more ({{count}})',
   later: 'Later today',

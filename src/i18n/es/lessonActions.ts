@@ -12,7 +12,8 @@ export const lessonActions: typeof english = {
   reinstate: 'Volver a programar',
   reinstated: 'Clase programada de nuevo',
   skipNote: 'Omitir la nota',
-  noteSkipped: 'Nota omitida',
+  notesSkipped_one: 'Nota omitida',
+  notesSkipped_other: '{{count}} notas omitidas',
   setPrice: 'Prueba o precio especial',
   confirmedCharged: {
     held: 'Clase impartida',

@@ -23,6 +23,7 @@ export const today: typeof english = {
   startsIn: 'en {{duration}}',
   nextStartsIn: 'Siguiente, en {{duration}}',
   openBriefing: 'Ver preparación',
+  skipAllNotes: 'Omitir estas notas',
   needsNote: 'Notas pendientes',
   showMore: 'Mostrar más ({{count}})',
   later: 'Más tarde',

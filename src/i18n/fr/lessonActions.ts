@@ -12,7 +12,8 @@ export const lessonActions: typeof english = {
   reinstate: 'Remettre au planning',
   reinstated: 'Cours remis au planning',
   skipNote: 'Ne pas écrire de note',
-  noteSkipped: 'Cours laissé sans note',
+  notesSkipped_one: 'Cours laissé sans note',
+  notesSkipped_other: '{{count}} cours laissés sans note',
   setPrice: 'Essai ou tarif spécial',
   confirmedCharged: {
     held: 'Cours donné',

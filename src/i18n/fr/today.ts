@@ -23,6 +23,7 @@ export const today: typeof english = {
   startsIn: 'dans {{duration}}',
   nextStartsIn: 'À suivre, dans {{duration}}',
   openBriefing: 'Voir la préparation',
+  skipAllNotes: 'Ne pas les écrire',
   needsNote: 'Notes à écrire',
   showMore: 'Afficher plus ({{count}})',
   later: 'Plus tard',

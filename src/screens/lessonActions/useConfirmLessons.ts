@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { confirmLessons, skipLessonNote, unconfirmLesson } from '../../database/confirmLessons';
+import { confirmLessons, skipLessonNotes, unconfirmLesson } from '../../database/confirmLessons';
 import { filterScheduledLessonIds } from '../../database/lessonCharges';
 import { isChargedByDefault } from '../../domain/lessonCharge';
 import type { ConfirmedLessonStatus } from '../../domain/lessonStatus';
@@ -14,7 +14,7 @@ export interface LessonConfirmations {
   /** Marks those of the lessons that are still scheduled as held and charged. */
   confirmAll: (lessonIds: string[]) => Promise<void>;
   reinstateLesson: (lessonId: string) => Promise<void>;
-  skipNote: (lessonId: string) => Promise<void>;
+  skipNotes: (lessonIds: string[]) => Promise<void>;
 }
 
 export function useConfirmLessons(): LessonConfirmations {
@@ -51,11 +51,11 @@ export function useConfirmLessons(): LessonConfirmations {
         message: t('lessonActions.reinstated'),
         mutation: (handle) => unconfirmLesson(handle, { lessonId, nowMs: clock.nowMs }),
       }),
-    skipNote: (lessonId) =>
+    skipNotes: (lessonIds) =>
       write.run({
-        lessonIds: [lessonId],
-        message: t('lessonActions.noteSkipped'),
-        mutation: (handle) => skipLessonNote(handle, { lessonId }),
+        lessonIds,
+        message: t('lessonActions.notesSkipped', { count: lessonIds.length }),
+        mutation: (handle) => skipLessonNotes(handle, { lessonIds }),
       }),
   };
 }

@@ -36,7 +36,7 @@ export function useLessonActionGroups(
 ): (charge: LessonCharge) => LessonAction[][] {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { confirmLesson, reinstateLesson, skipNote } = useConfirmLessons();
+  const { confirmLesson, reinstateLesson, skipNotes } = useConfirmLessons();
   const togglePaid = useTogglePaid();
   const listScheduleActions = useLessonScheduleActions();
   const { id: lessonId, status, isCharged } = lesson;
@@ -105,7 +105,11 @@ export function useLessonActionGroups(
       listStatusActions(charge),
       [...listChargeActions(charge), priceAction],
       [
-        needsNote && { label: t('lessonActions.skipNote'), icon: PenOff, onPress: () => skipNote(lessonId) },
+        needsNote && {
+          label: t('lessonActions.skipNote'),
+          icon: PenOff,
+          onPress: () => skipNotes([lessonId]),
+        },
         ...listScheduleActions(lesson),
       ],
     ];

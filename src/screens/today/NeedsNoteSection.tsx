@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { listUnconfirmedBacklogIds, type LessonSummary } from '../../database/lessonSummaries';
+import { listNoteBacklogIds, type LessonSummary } from '../../database/lessonSummaries';
 import type { TodayData } from '../../database/today';
 import { capitalizeText } from '../../i18n/Formatters';
 import { useAsyncAction } from '../../stores/useAsyncAction';
@@ -32,19 +32,21 @@ export function NeedsNoteSection({ data, onShowMore, onOpenMenu }: NeedsNoteSect
   const navigation = useNavigation();
   const { formatRelativeDate, formatTime } = useFormatters();
   const { database } = useStores();
-  const { confirmAll } = useConfirmLessons();
+  const { confirmAll, skipNotes } = useConfirmLessons();
   const isCompact = useIsCompactLayout();
   const { lessonsNeedingNote, noteBacklog, todayDate, nowMs } = data;
   const hiddenCount = noteBacklog.lessonCount - lessonsNeedingNote.length;
-  const confirmBacklog = useAsyncAction(async () =>
-    confirmAll(await database.read((handle) => listUnconfirmedBacklogIds(handle, { nowMs }))),
+  const backlogAction = useAsyncAction(async (action: (lessonIds: string[]) => Promise<void>) =>
+    action(await database.read((handle) => listNoteBacklogIds(handle, { nowMs }))),
   );
 
   return (
     <TodaySection
       title={t('today.needsNote')}
       detail={<Badge label={String(noteBacklog.lessonCount)} tone="warning" />}
-      action={noteBacklog.unconfirmedCount > 0 && <ConfirmAllButton onPress={confirmBacklog.run} />}
+      action={
+        noteBacklog.unconfirmedCount > 0 && <ConfirmAllButton onPress={() => backlogAction.run(confirmAll)} />
+      }
     >
       <ListCard hasTransitions>
         {lessonsNeedingNote.map((lesson) => (
@@ -69,6 +71,14 @@ export function NeedsNoteSection({ data, onShowMore, onOpenMenu }: NeedsNoteSect
             label={t('today.showMore', { count: hiddenCount })}
             variant="plain"
             onPress={onShowMore}
+          />
+        )}
+        {noteBacklog.unconfirmedCount === 0 && noteBacklog.lessonCount > 1 && (
+          <Button
+            key="skipAll"
+            label={t('today.skipAllNotes')}
+            variant="plain"
+            onPress={() => backlogAction.run(skipNotes)}
           />
         )}
       </ListCard>

@@ -95,6 +95,15 @@ describe('with a backlog of five lessons', () => {
     await waitFor(() => expect(screen.getAllByText('Write')).toHaveLength(5));
   });
 
+  test('skips every note once the lessons are confirmed', async () => {
+    await renderToday(...BACKLOG_STARTS);
+    await pressButton('Confirm all');
+
+    await pressButton('Skip these notes');
+
+    await waitFor(() => expect(screen.queryByText('Needs a note')).toBeNull());
+  });
+
   test('confirms the hidden ones too, and no future lesson', async () => {
     const context = await renderToday(...BACKLOG_STARTS, '2027-01-12T15:00');
 
