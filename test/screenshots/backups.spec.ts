@@ -100,3 +100,25 @@ captureScreens('database error', {}, async ({ page, t, captureScreen, pressButto
   await pressButton(t('backups.recover'));
   await captureScreen('database-error-backups');
 });
+
+captureScreens('reinstall', {}, async ({ page, t, captureScreen, openRoute }) => {
+  await openRoute('Backups');
+  await page.getByRole('button', { name: t('backups.kinds.automatic') }).waitFor();
+  await page.evaluate(() => window.previewServices.databaseFiles.deleteFile('lesson-notes.sqlite'));
+  await page.reload();
+  await page.getByText(t('onboarding.welcome.backupFoundTitle')).waitFor();
+  await captureScreen('onboarding-backup-found');
+});
+
+captureScreens('crash', {}, async ({ page, t, captureScreen, openRoute }) => {
+  await page.evaluate(() =>
+    Object.defineProperty(window.previewServices.backupStore, 'location', {
+      get() {
+        throw new Error('injected render failure');
+      },
+    }),
+  );
+  await openRoute('Backups');
+  await page.getByText(t('common.crashTitle')).waitFor();
+  await captureScreen('crash');
+});

@@ -140,7 +140,7 @@ captureScreens('money load errors', {}, async ({ captureLoadError, openDrawerScr
 captureScreens(
   'first prices',
   { scenario: 'first-run-30-students' },
-  async ({ page, t, captureScreen, pressButton, openDrawerScreen }) => {
+  async ({ page, t, captureScreen, pressButton, openDrawerScreen, openRoute }) => {
     await pressButton(t('onboarding.welcome.start'));
     await pressButton(t('onboarding.calendar.allow'));
     await pressButton(t('common.continue'));
@@ -162,6 +162,8 @@ captureScreens(
     await pressButton(t('common.save'));
     await page.getByTestId('earned-total').waitFor();
     await captureScreen('earnings-partly-priced');
+    await openRoute('EarningsLessons', { ...JANUARY, filter: 'unpriced' });
+    await captureScreen('earnings-unpriced-lessons');
   },
 );
 
@@ -179,3 +181,17 @@ captureScreens('paying per lesson', {}, async ({ page, t, captureScreen, pressBu
   await page.getByText(t('packages.perLessonTitle')).scrollIntoViewIfNeeded();
   await captureScreen('package-tab-per-lesson');
 });
+
+captureScreens(
+  'student without a price',
+  { scenario: 'empty' },
+  async ({ page, t, captureScreen, pressButton, openRoute, openDrawerScreen }) => {
+    await openDrawerScreen('Students');
+    await openRoute('StudentForm', {});
+    await page.getByRole('textbox').first().fill('Ana Ruiz');
+    await pressButton(t('common.save'));
+    await page.getByRole('button', { name: /Ana Ruiz/ }).click();
+    await page.getByRole('tab').nth(4).click();
+    await captureScreen('prices-tab-unpriced');
+  },
+);
