@@ -20,7 +20,7 @@ export function useAsyncAction<Arguments extends unknown[]>(
   const isRunningRef = useRef(false);
   const [isRunning, setIsRunning] = useState(false);
 
-  async function run(...actionArguments: Arguments): Promise<void> {
+  async function runAction(...actionArguments: Arguments): Promise<void> {
     if (isRunningRef.current || navigation?.isFocused() === false) return;
     isRunningRef.current = true;
     setIsRunning(true);
@@ -34,5 +34,5 @@ export function useAsyncAction<Arguments extends unknown[]>(
     }
   }
 
-  return { run, isRunning };
+  return { run: runAction, isRunning };
 }

@@ -43,7 +43,7 @@ export const LinkEventScreen = observer(function LinkEventScreen({
     return { id: id as string, name };
   }
 
-  const submit = useAsyncAction(async (getStudent: () => Promise<EventChoice['student']>) => {
+  const submitAction = useAsyncAction(async (getStudent: () => Promise<EventChoice['student']>) => {
     if (!options) return;
     setSubmittedOptions(options);
     try {
@@ -80,8 +80,8 @@ export const LinkEventScreen = observer(function LinkEventScreen({
         <StudentChoiceList
           options={linkOptions}
           proposedName={extractTitleName(target.title, settings.values.tutorName)?.name ?? null}
-          onSelect={(student) => submit.run(async () => student)}
-          onCreate={(name) => submit.run(() => createStudent(name, target.title))}
+          onSelect={(student) => submitAction.run(async () => student)}
+          onCreate={(name) => submitAction.run(() => createStudent(name, target.title))}
         />
       </ScreenScrollView>
     );
@@ -100,7 +100,7 @@ export const LinkEventScreen = observer(function LinkEventScreen({
             icon={EyeOff}
             variant="secondary"
             shouldFill
-            onPress={() => submit.run(async () => null)}
+            onPress={() => submitAction.run(async () => null)}
           />
         )
       }

@@ -34,16 +34,16 @@ export function useDeviceCalendars(): LiveQuery<SelectableCalendar[]> {
     };
   }, [services, permissionStatus, isInForeground, retryCount]);
 
-  function retry(): void {
+  function retryLoad(): void {
     choices.retry();
     setRetryCount(retryCount + 1);
   }
 
-  if (calendars.status !== 'ready') return { status: calendars.status, retry };
-  if (choices.status !== 'ready') return { status: choices.status, retry };
+  if (calendars.status !== 'ready') return { status: calendars.status, retry: retryLoad };
+  if (choices.status !== 'ready') return { status: choices.status, retry: retryLoad };
   const data = calendars.data.map((calendar) => ({
     ...calendar,
     isSelected: isCalendarSelected(calendar, choices.data),
   }));
-  return { status: 'ready', data, retry };
+  return { status: 'ready', data, retry: retryLoad };
 }

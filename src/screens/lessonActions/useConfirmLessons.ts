@@ -21,7 +21,7 @@ export function useConfirmLessons(): LessonConfirmations {
   const { t } = useTranslation();
   const { database, clock } = useStores();
   const writeWithUndo = useUndoableLessonWrite();
-  const write = useAsyncAction(writeWithUndo);
+  const writeAction = useAsyncAction(writeWithUndo);
 
   const confirmAll = useAsyncAction(async (candidateIds: string[]) => {
     const lessonIds = await database.read((handle) =>
@@ -39,20 +39,20 @@ export function useConfirmLessons(): LessonConfirmations {
   return {
     confirmAll: confirmAll.run,
     confirmLesson: (lessonId, status, isCharged = isChargedByDefault(status)) =>
-      write.run({
+      writeAction.run({
         lessonIds: [lessonId],
         message: t(`lessonActions.${isCharged ? 'confirmedCharged' : 'confirmedUncharged'}.${status}`),
         mutation: (handle) =>
           confirmLessons(handle, { lessonIds: [lessonId], status, isCharged, nowMs: clock.nowMs }),
       }),
     reinstateLesson: (lessonId) =>
-      write.run({
+      writeAction.run({
         lessonIds: [lessonId],
         message: t('lessonActions.reinstated'),
         mutation: (handle) => unconfirmLesson(handle, { lessonId, nowMs: clock.nowMs }),
       }),
     skipNotes: (lessonIds) =>
-      write.run({
+      writeAction.run({
         lessonIds,
         message: t('lessonActions.notesSkipped', { count: lessonIds.length }),
         mutation: (handle) => skipLessonNotes(handle, { lessonIds }),

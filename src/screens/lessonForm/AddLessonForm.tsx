@@ -98,14 +98,14 @@ export function AddLessonForm(props: AddLessonFormProps): ReactElement {
     navigation.goBack();
   }
 
-  const save = useAsyncAction(() => handleSubmit(saveLessons)(), t('lessonForm.addFailed'));
+  const saveAction = useAsyncAction(() => handleSubmit(saveLessons)(), t('lessonForm.addFailed'));
   const saveLabel =
     spans.length > 1 ? t('lessonForm.addSeries', { count: spans.length }) : t('lessonForm.add');
 
   return (
     <Screen
       header={{ navigationButton: 'close', title: t('lessonForm.addTitle') }}
-      footer={<Button label={saveLabel} onPress={save.run} isBusy={save.isRunning} shouldFill />}
+      footer={<Button label={saveLabel} onPress={saveAction.run} isBusy={saveAction.isRunning} shouldFill />}
     >
       <ScreenScrollView>
         <Card>

@@ -24,7 +24,7 @@ export function DeleteLessonForm({ editableLesson }: { editableLesson: EditableL
   const keptLessonCount = laterLessons.length + 1 - lessons.length;
   const count = lessons.length;
 
-  const remove = useAsyncAction(async () => {
+  const removeAction = useAsyncAction(async () => {
     await removeLessons(stores, lessons);
     stores.toasts.showSuccess(t('lessonForm.deleted', { count }));
     navigation.goBack();
@@ -45,8 +45,8 @@ export function DeleteLessonForm({ editableLesson }: { editableLesson: EditableL
           label={t('lessonForm.delete', { count })}
           icon={Trash}
           variant="danger"
-          onPress={remove.run}
-          isBusy={remove.isRunning}
+          onPress={removeAction.run}
+          isBusy={removeAction.isRunning}
           shouldFill
         />
       }

@@ -61,7 +61,7 @@ export function RescheduleLessonForm({ editableLesson }: { editableLesson: Edita
     navigation.goBack();
   }
 
-  const save = useAsyncAction(() => handleSubmit(saveLessons)(), t('lessonForm.moveFailed'));
+  const saveAction = useAsyncAction(() => handleSubmit(saveLessons)(), t('lessonForm.moveFailed'));
 
   return (
     <Screen
@@ -69,8 +69,8 @@ export function RescheduleLessonForm({ editableLesson }: { editableLesson: Edita
       footer={
         <Button
           label={t('lessonForm.move', { count: lessons.length })}
-          onPress={save.run}
-          isBusy={save.isRunning}
+          onPress={saveAction.run}
+          isBusy={saveAction.isRunning}
           shouldFill
         />
       }

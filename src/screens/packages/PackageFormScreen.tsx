@@ -40,7 +40,7 @@ function DeletePackageButton({
   const confirmEarningsChange = useConfirmEarningsChange();
   const { id: packageId, studentId, linkedLessonCount: count } = usage;
 
-  const remove = useAsyncAction(async () => {
+  const removeAction = useAsyncAction(async () => {
     const mutation: DatabaseOperation<void> = (handle) =>
       deletePackage(handle, { studentId, packageId, nowMs: clock.nowMs });
     const deletion = {
@@ -53,7 +53,9 @@ function DeletePackageButton({
     onDeleted();
   });
 
-  return <Button label={t('packages.deletePackage')} icon={Trash} variant="danger" onPress={remove.run} />;
+  return (
+    <Button label={t('packages.deletePackage')} icon={Trash} variant="danger" onPress={removeAction.run} />
+  );
 }
 
 const PackageForm = observer(function PackageForm({
@@ -79,7 +81,7 @@ const PackageForm = observer(function PackageForm({
   });
   const closeForm = useCloseForm(formState.isDirty);
 
-  const save = useAsyncAction<[]>(
+  const saveAction = useAsyncAction<[]>(
     handleSubmit(async ({ isPaid, shouldCoverUnpaid, ...values }) => {
       const { nowMs } = clock;
       const terms = { ...values, paidAtMs: isPaid ? (editedPackage?.paidAtMs ?? nowMs) : null };
@@ -98,7 +100,7 @@ const PackageForm = observer(function PackageForm({
     <MoneyFormScreen
       title={editedPackage ? t('packages.editTitle') : newTitle}
       subtitle={data.studentName}
-      save={save}
+      save={saveAction}
     >
       <PackageFields
         control={control}

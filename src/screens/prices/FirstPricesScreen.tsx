@@ -38,7 +38,7 @@ const FirstPricesForm = observer(function FirstPricesForm({
   });
   const closeForm = useCloseForm(formState.isDirty);
 
-  const save = useAsyncAction<[]>(
+  const saveAction = useAsyncAction<[]>(
     handleSubmit(async (prices) => {
       if (prices.length === 0)
         return setError(
@@ -59,7 +59,11 @@ const FirstPricesForm = observer(function FirstPricesForm({
     defaultValues.groups.map(({ price }) => t(`common.platforms.${price.platform}`)),
   );
   return (
-    <MoneyFormScreen title={t('prices.setPrices')} subtitle={[...platformNames].join(' · ')} save={save}>
+    <MoneyFormScreen
+      title={t('prices.setPrices')}
+      subtitle={[...platformNames].join(' · ')}
+      save={saveAction}
+    >
       <Text variant="secondary" color="textSecondary" isCentered>
         {t('prices.firstPricesHint')}
         {students.length > MAX_STUDENT_COUNT &&

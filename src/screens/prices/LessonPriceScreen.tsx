@@ -89,7 +89,7 @@ const LessonPriceForm = observer(function LessonPriceForm({
     closeForm();
   }
 
-  const save = useAsyncAction<[]>(
+  const saveAction = useAsyncAction<[]>(
     kind === 'usual'
       ? () => saveOverride(null)
       : handleSubmit(({ price }) =>
@@ -102,7 +102,7 @@ const LessonPriceForm = observer(function LessonPriceForm({
     <MoneyFormScreen
       title={t('prices.lessonTitle')}
       subtitle={`${formatters.formatRelativeDate(charge.localDate, clock.todayDate)} · ${charge.studentName}`}
-      save={save}
+      save={saveAction}
     >
       <SegmentedControl
         label={t('prices.lessonKind')}

@@ -44,7 +44,7 @@ function RemovePriceButton({
   const confirmEarningsChange = useConfirmEarningsChange();
   const { id: priceRecordId, studentId } = record;
 
-  const remove = useAsyncAction(async () => {
+  const removeAction = useAsyncAction(async () => {
     const mutation: DatabaseOperation<void> = (handle) => deletePriceRecord(handle, { priceRecordId });
     if (!(await confirmEarningsChange({ studentId, mutation, shouldAskForUnpriced: true }))) return;
     await database.write(mutation);
@@ -54,7 +54,7 @@ function RemovePriceButton({
     onRemoved();
   });
 
-  return <Button label={t('prices.removePrice')} icon={Trash} variant="danger" onPress={remove.run} />;
+  return <Button label={t('prices.removePrice')} icon={Trash} variant="danger" onPress={removeAction.run} />;
 }
 
 const PriceForm = observer(function PriceForm(props: PriceFormParameters & PriceFormData): ReactElement {
@@ -93,7 +93,7 @@ const PriceForm = observer(function PriceForm(props: PriceFormParameters & Price
   const { field: dateField, fieldState: dateState } = useController({ control, name: 'effectiveFromDate' });
   const closeForm = useCloseForm(formState.isDirty);
 
-  const save = useAsyncAction<[]>(
+  const saveAction = useAsyncAction<[]>(
     handleSubmit(async ({ price, effectiveFromDate }) => {
       const mutation: DatabaseOperation<void> = (handle) =>
         savePriceRecord(handle, { studentId, priceRecordId, price: { ...price, effectiveFromDate } });
@@ -110,7 +110,7 @@ const PriceForm = observer(function PriceForm(props: PriceFormParameters & Price
     <MoneyFormScreen
       title={t(editedRecord ? 'prices.editTitle' : 'prices.newTitle')}
       subtitle={studentName}
-      save={save}
+      save={saveAction}
     >
       <Card>
         <PriceFields control={control} />

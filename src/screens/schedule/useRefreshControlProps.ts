@@ -7,10 +7,10 @@ import { useTheme } from '../../ui/theme/useTheme';
 export function useRefreshControlProps(): RefreshControlProps {
   const { calendar } = useStores();
   const { colors } = useTheme();
-  const sync = useAsyncAction(() => calendar.syncCalendar());
+  const syncAction = useAsyncAction(() => calendar.syncCalendar());
   return {
-    refreshing: sync.isRunning,
-    onRefresh: sync.run,
+    refreshing: syncAction.isRunning,
+    onRefresh: syncAction.run,
     tintColor: colors.accent,
     colors: [colors.accent],
     progressBackgroundColor: colors.surface,

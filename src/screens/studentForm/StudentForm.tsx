@@ -29,14 +29,13 @@ interface StudentFormProps {
   /** Omitted for a new student. */
   student?: Student;
   price?: PriceTerms | null;
-  initialName?: string;
 }
 
-function useDefaultValues({ student, price = null, initialName = '' }: StudentFormProps): StudentFormValues {
+function useDefaultValues({ student, price = null }: StudentFormProps): StudentFormValues {
   const { settings } = useStores();
   const formatters = useFormatters();
   return {
-    name: student?.name ?? initialName,
+    name: student?.name ?? '',
     matchKeys: student?.matchKeys.join(', ') ?? '',
     language: student?.language ?? settings.language,
     level: student?.level ?? null,

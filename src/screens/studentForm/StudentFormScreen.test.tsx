@@ -24,8 +24,9 @@ async function insertStudents(studentCount) {
 }
 
 test('saves a new student with a price from the first lesson', async () => {
-  await renderApp(context, 'StudentForm', { initialName: 'Kenji Sato' });
+  await renderApp(context, 'StudentForm', {});
 
+  await typeText('Name', 'Kenji Sato');
   await pressByRole('radio', 'Preply');
   await typeText('Price per lesson', '22,50');
   await pressButton('Save');

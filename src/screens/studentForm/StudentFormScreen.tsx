@@ -28,13 +28,7 @@ const EditStudentForm = observer(function EditStudentForm({
   );
 });
 
-export function StudentFormScreen({
-  route,
-}: StaticScreenProps<{ studentId?: string; initialName?: string }>): ReactElement {
-  const { studentId, initialName } = route.params;
-  return studentId === undefined ? (
-    <StudentForm initialName={initialName} />
-  ) : (
-    <EditStudentForm studentId={studentId} />
-  );
+export function StudentFormScreen({ route }: StaticScreenProps<{ studentId?: string }>): ReactElement {
+  const { studentId } = route.params;
+  return studentId === undefined ? <StudentForm /> : <EditStudentForm studentId={studentId} />;
 }
