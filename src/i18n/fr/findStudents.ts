@@ -16,7 +16,7 @@ export const findStudents: typeof english = {
   emptyTitle: 'Aucun nouveau nom',
   emptyMessage:
     'Les noms sont repérés dans des titres comme «\u00a0Cours avec Ana\u00a0». Vous pouvez aussi ajouter vos élèves à la main.',
-  addManually: 'Ajouter un élève',
+  addManually: 'Créer une fiche élève',
   deniedTitle: 'Accès au calendrier désactivé',
   deniedMessage: 'Autorisez-le pour lire les noms de vos élèves dans les titres de vos événements.',
   allow: 'Autoriser l’accès',

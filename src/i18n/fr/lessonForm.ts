@@ -29,7 +29,7 @@ export const lessonForm: typeof english = {
   alreadyBooked: '{{name}} a déjà un cours à cette heure-là.',
   noStudentsTitle: 'Avec qui est ce cours\u00a0?',
   noStudentsMessage: 'Créez d’abord sa fiche, puis choisissez le jour et l’heure.',
-  addStudent: 'Ajouter un élève',
+  addStudent: 'Créer une fiche élève',
   reschedule: 'Déplacer',
   scopes: {
     single: 'Ce cours',

@@ -1,7 +1,7 @@
 import type { studentForm as english } from '../en/studentForm';
 
 export const studentForm: typeof english = {
-  newTitle: 'Ajouter un élève',
+  newTitle: 'Nouvelle fiche élève',
   editTitle: 'Modifier la fiche',
   name: 'Nom',
   nameRequired: 'Saisissez un nom.',

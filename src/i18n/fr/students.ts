@@ -1,7 +1,7 @@
 import type { students as english } from '../en/students';
 
 export const students: typeof english = {
-  add: 'Ajouter un élève',
+  add: 'Créer une fiche élève',
   filterLabel: 'Filtrer les élèves',
   filters: {
     active: 'Actifs {{total}}',
@@ -9,7 +9,7 @@ export const students: typeof english = {
     archived: 'Archivés {{total}}',
   },
   limitBadge: '{{total}} sur {{limit}}',
-  limitLabel: '{{total}} sur {{limit}} élèves actifs. Débloquer un nombre illimité d’élèves',
+  limitLabel: '{{total}} sur {{limit}} fiches actives. Débloquer un nombre illimité d’élèves',
   inLesson: 'En plein cours',
   lastLessonToday: 'Dernier cours aujourd’hui',
   lastLessonDays_one: 'Dernier cours hier',
@@ -26,7 +26,7 @@ export const students: typeof english = {
   findHint: 'À partir des cours de votre calendrier',
   import: 'Importer un fichier',
   importHint: 'CSV ou Excel',
-  archiveOne: 'Archiver un élève',
+  archiveOne: 'Archiver une fiche',
   archiveHint: 'Les notes et les revenus sont conservés',
   archive: 'Archiver',
   unarchive: 'Désarchiver',
@@ -36,8 +36,8 @@ export const students: typeof english = {
   emptyMessage: 'Les cours de votre calendrier sont associés à chaque élève grâce à son nom.',
   emptyFilters: {
     active: {
-      title: 'Aucun élève actif',
-      message: 'Ajoutez un élève ou ressortez une fiche des archives.',
+      title: 'Aucune fiche active',
+      message: 'Créez une fiche ou ressortez-en une des archives.',
     },
     atRisk: {
       title: 'Personne à relancer',

@@ -8,7 +8,11 @@ import { FormTextField } from '../../ui/form/TextField';
 import { Row } from '../../ui/Stack';
 import type { LessonFormValues } from './lessonFormSchema';
 
-const COMMON_DURATION_TEXTS = ['25', '30', '45', '50', '60', '90'];
+/** Two groups, so that a narrow screen wraps them into even rows. */
+const COMMON_DURATION_GROUPS = [
+  ['25', '30', '45'],
+  ['50', '60', '90'],
+];
 
 export function LessonTimeFields({ control }: { control: Control<LessonFormValues> }): ReactElement {
   const { t } = useTranslation();
@@ -33,14 +37,18 @@ export function LessonTimeFields({ control }: { control: Control<LessonFormValue
         selectTextOnFocus
       />
       <Row shouldWrap role="radiogroup" aria-label={t('lessonForm.commonDurations')}>
-        {COMMON_DURATION_TEXTS.map((durationText) => (
-          <Chip
-            key={durationText}
-            role="radio"
-            label={durationText}
-            isSelected={duration.value === durationText}
-            onPress={() => duration.onChange(durationText)}
-          />
+        {COMMON_DURATION_GROUPS.map((durationTexts) => (
+          <Row key={durationTexts[0]}>
+            {durationTexts.map((durationText) => (
+              <Chip
+                key={durationText}
+                role="radio"
+                label={durationText}
+                isSelected={duration.value === durationText}
+                onPress={() => duration.onChange(durationText)}
+              />
+            ))}
+          </Row>
         ))}
       </Row>
     </>

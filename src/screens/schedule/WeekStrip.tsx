@@ -3,7 +3,7 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { addLocalDays, listDates, type DateRange, type LocalDate } from '../../domain/localDate';
 import { capitalizeText } from '../../i18n/Formatters';
 import { useFormatters } from '../../stores/useFormatters';
@@ -16,6 +16,9 @@ import { Text } from '../../ui/Text';
 import { MIN_TOUCH_SIZE, spacing } from '../../ui/theme/tokens';
 import { Touchable } from '../../ui/Touchable';
 import { WeekDay } from './WeekDay';
+
+/** Below this width, seven touch targets do not fit inside the screen's margins. */
+const MIN_INSET_WIDTH = 7 * MIN_TOUCH_SIZE + 2 * (spacing.lg + spacing.xs);
 
 interface WeekStripProps {
   weekRange: DateRange;
@@ -33,8 +36,10 @@ export function WeekStrip(props: WeekStripProps): ReactElement {
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const monthText = capitalizeText(formatDate(selectedDate, 'monthYear'));
 
+  const isNarrow = useWindowDimensions().width < MIN_INSET_WIDTH;
+
   return (
-    <Card style={styles.card}>
+    <Card style={[styles.card, isNarrow && styles.wideCard]}>
       <Row gap="xs">
         <IconButton
           icon={ChevronLeft}
@@ -83,6 +88,7 @@ export function WeekStrip(props: WeekStripProps): ReactElement {
 
 const styles = StyleSheet.create({
   card: { padding: spacing.xs, paddingBottom: spacing.md, gap: 0 },
+  wideCard: { marginHorizontal: -spacing.md, paddingHorizontal: 0 },
   month: {
     flex: 1,
     flexDirection: 'row',
